@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribe = (listener) => onlineManager.subscribe(listener);
+const getSnapshot = () => onlineManager.isOnline();
+
+/** True while the server is reachable. */
+export function useIsOnline() {
+    return useSyncExternalStore(subscribe, getSnapshot);
+}

@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+
+import { enqueueTick, useTickStore } from '../api/tickQueue';
+
+function applyTick(step, tick) {
+    if (!tick) {
+        return step;
+    }
+    const { done, userId, tickedAt } = tick;
+    return { ...step, done, doneBy: done ? userId : null, doneAt: done ? tickedAt : null, isUnsent: true };
+}
+
+/**
+ * Overlays the unsent ticks on `serverTask` (undefined while loading). The query cache holds only server data, so a
+ * refetch cannot undo a tick and a refused tick needs no rollback.
+ */
+export function useStepTicks(serverTask) {
+    const ticks = useTickStore((state) => state.ticks);
+
+    const task = useMemo(() => {
+        if (!serverTask) {
+            return serverTask;
+        }
+        const ticksByStepId = new Map(ticks.map((tick) => [tick.stepId, tick]));
+        return { ...serverTask, steps: serverTask.steps.map((step) => applyTick(step, ticksByStepId.get(step.id))) };
+    }, [serverTask, ticks]);
+
+    return {
+        task,
+        hasUnsentTicks: task?.steps.some((step) => step.isUnsent) ?? false,
+        setStepDone: (step, done) => enqueueTick({ taskId: task.id, step, done }),
+    };
+}
+
+export function useUnsentTickCount() {
+    return useTickStore((state) => state.ticks.length);
+}
