@@ -1,0 +1,28 @@
+import { getChainUserIds, isOverdue } from './state.js';
+
+function listReferencedUserIds(task) {
+    return [
+        task.createdBy,
+        ...task.assigneeIds,
+        ...task.formerAssigneeIds,
+        ...getChainUserIds(task.stages),
+        ...getChainUserIds(task.decisions),
+        ...task.activity.map(({ actorId }) => actorId).filter(Boolean),
+    ];
+}
+
+/** The API form of a task. `people` is cut down to those whom the task mentions. */
+export function presentTask(task, now) {
+    const people = {};
+    for (const userId of new Set(listReferencedUserIds(task))) {
+        const { id, fullName, role, departmentId, active, away } = task.people[userId];
+        people[id] = { id, fullName, role, departmentId, active, away };
+    }
+    return {
+        ...task,
+        people,
+        assignees: task.assigneeIds.map((id) => ({ id, fullName: people[id].fullName })),
+        overdue: isOverdue(task, now),
+        flagged: task.flags.length > 0,
+    };
+}
