@@ -1,0 +1,53 @@
+import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, layout, opacities, spacing } from '../constants/theme';
+import { triggerHaptic } from '../utils/haptics';
+import { Text } from './Text';
+
+/** A checkbox row. The whole row is the control, so the box inside is inert. */
+export function Checkbox({ label, description, value, onChange, left, right, disabled = false }) {
+    function toggleValue() {
+        triggerHaptic('selection');
+        onChange(!value);
+    }
+
+    // react-native-web handles the space key for the button role only.
+    function handleKeyDown(event) {
+        if (event.key === ' ' && !disabled) {
+            event.preventDefault();
+            toggleValue();
+        }
+    }
+
+    return (
+        <Pressable
+            role="checkbox"
+            aria-label={label}
+            aria-checked={value}
+            accessibilityHint={description}
+            disabled={disabled}
+            onPress={toggleValue}
+            onKeyDown={handleKeyDown}
+            style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        >
+            <View aria-hidden inert style={[styles.inertBox, disabled && !value && styles.disabled]}>
+                <ExpoCheckbox value={value} color={value ? colors.success : colors.control} style={styles.box} />
+            </View>
+            {left}
+            <View style={styles.labels}>
+                <Text>{label}</Text>
+                {Boolean(description) && <Text variant="caption">{description}</Text>}
+            </View>
+            {right}
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    pressed: { opacity: opacities.pressed },
+    disabled: { opacity: opacities.disabled },
+    inertBox: { marginLeft: spacing.xs, pointerEvents: 'none' },
+    box: { width: 24, height: 24, borderRadius: 7, overflow: 'hidden' },
+    labels: { flex: 1 },
+});

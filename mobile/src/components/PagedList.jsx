@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { colors, layout, spacing } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { FAB_SIZE } from './Fab';
+import { QueryState } from './QueryState';
+
+const getItemId = (item) => item.id;
+
+function ItemSeparator() {
+    return <View style={styles.separator} />;
+}
+
+function NextPageState({ query }) {
+    if (query.isFetchingNextPage) {
+        return <ActivityIndicator aria-label="Loading more" color={colors.brand} style={styles.spinner} />;
+    }
+    if (query.isFetchNextPageError) {
+        return <ErrorState compact title="The rest could not be loaded" onRetry={() => query.fetchNextPage()} />;
+    }
+    return null;
+}
+
+/**
+ * A FlashList over an infinite `query` whose pages are `{ items }`. `items` overrides the flattened pages, `header`
+ * scrolls with the rows, and `empty` holds EmptyState props. Other props go to the FlashList.
+ */
+export function PagedList({ query, items, header, empty, skeleton, onRefresh, hasFab = false, ...listProps }) {
+    const pages = query.data?.pages;
+    const pageItems = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+    const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
+    const paddingBottom = useBottomInset() + spacing.xxxl + (hasFab ? FAB_SIZE : 0);
+
+    function loadNextPage() {
+        if (query.hasNextPage && !query.isFetching) {
+            query.fetchNextPage();
+        }
+    }
+
+    return (
+        <View style={styles.container}>
+            <FlashList
+                data={items ?? pageItems}
+                keyExtractor={getItemId}
+                ItemSeparatorComponent={ItemSeparator}
+                ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+                ListEmptyComponent={
+                    <View style={styles.empty}>
+                        <QueryState query={query} skeleton={skeleton}>
+                            {() => <EmptyState {...empty} />}
+                        </QueryState>
+                    </View>
+                }
+                ListFooterComponent={<NextPageState query={query} />}
+                onEndReached={loadNextPage}
+                onEndReachedThreshold={1}
+                refreshControl={refreshControl}
+                // FlashList's default would insert a new first row above the viewport, where it is not seen.
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                // react-native-web applies 'on-drag' to every scroll event, including those caused by filtering.
+                keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+                contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom }}
+                {...listProps}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1, width: '100%', maxWidth: layout.wideBreakpoint, alignSelf: 'center' },
+    header: { gap: spacing.md, paddingBottom: spacing.md },
+    empty: { gap: spacing.md },
+    separator: { height: spacing.md },
+    spinner: { padding: spacing.xl },
+});

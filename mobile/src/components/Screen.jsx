@@ -1,0 +1,42 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, shadows, spacing } from '../constants/theme';
+import { useDetailPane } from '../hooks/useDetailPane';
+
+/** A page with a pinned `header` and a pinned `footer` that stays above the keyboard. It does not scroll. */
+export function Screen({ header, footer, children }) {
+    const insets = useSafeAreaInsets();
+    const { isBesideList } = useDetailPane();
+
+    return (
+        // Android is edge-to-edge and does not resize the window for the keyboard, so both platforms need padding.
+        // The negative offset lets the keyboard cover the footer's safe-area padding.
+        <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={footer ? -insets.bottom : 0}
+            style={styles.screen}
+        >
+            {header}
+            <View style={styles.body}>{children}</View>
+            {footer && (
+                <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+                    <View style={[styles.footerContent, isBesideList && styles.paneFooterContent]}>{footer}</View>
+                </View>
+            )}
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.page },
+    body: { flex: 1 },
+    footer: { ...shadows.footer, paddingTop: spacing.md, backgroundColor: colors.surface },
+    footerContent: {
+        width: '100%',
+        maxWidth: layout.formWidth,
+        alignSelf: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+    },
+    paneFooterContent: { maxWidth: layout.dialogWidth, alignSelf: 'flex-end', paddingHorizontal: spacing.xxl },
+});

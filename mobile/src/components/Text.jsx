@@ -1,0 +1,16 @@
+import { Text as NativeText } from 'react-native';
+import { colors, fonts, typography } from '../constants/theme';
+
+const MAX_FONT_SCALE = 2;
+
+/** `variant` is a key of `typography`, `weight` a key of `fonts`. Captions are muted unless `color` is given. */
+export function Text({ variant = 'body', color, weight, align, style, ...textProps }) {
+    const defaultColor = variant === 'caption' ? colors.textMuted : colors.text;
+    return (
+        <NativeText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[typography[variant], fonts[weight], { color: color ?? defaultColor, textAlign: align }, style]}
+            {...textProps}
+        />
+    );
+}

@@ -1,0 +1,78 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useState } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import { colors, fonts, layout, spacing, typography } from '../constants/theme';
+import { IsInSheetContext } from './BottomSheet';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InputFrame } from './InputFrame';
+
+/**
+ * A labelled TextInput. `password` masks the text and adds a reveal button; otherwise `action`
+ * (`{ icon, label, onPress }`) is an optional trailing button. Other props go to the TextInput.
+ */
+export function TextField({ label, error, hint, icon, action, password, disabled, onBlur, style, ...inputProps }) {
+    const [isFocused, setIsFocused] = useState(false);
+    const [isRevealed, setIsRevealed] = useState(false);
+    // BottomSheetTextInput moves the sheet above the keyboard. It throws on blur in browsers.
+    const isInSheet = useContext(IsInSheetContext);
+    const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+
+    const passwordProps = { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false };
+    const revealAction = {
+        icon: isRevealed ? 'eye-off' : 'eye',
+        label: isRevealed ? 'Hide characters' : 'Show characters',
+        onPress: () => setIsRevealed(!isRevealed),
+    };
+    const trailingAction = password ? revealAction : action;
+
+    function handleFocus(event) {
+        setIsFocused(true);
+        inputProps.onFocus?.(event);
+    }
+
+    function handleBlur(event) {
+        setIsFocused(false);
+        onBlur?.(event);
+    }
+
+    return (
+        <Field label={label} error={error} hint={hint} style={style}>
+            <InputFrame focused={isFocused} invalid={Boolean(error)} disabled={disabled}>
+                {icon && <Icon name={icon} size={18} />}
+                <Input
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    editable={!disabled}
+                    placeholderTextColor={colors.textMuted}
+                    maxFontSizeMultiplier={2}
+                    {...(password && passwordProps)}
+                    {...inputProps}
+                    onFocus={handleFocus}
+                    onBlur={handleBlur}
+                    style={[styles.input, inputProps.multiline && styles.multiline, disabled && styles.disabled]}
+                />
+                {trailingAction && <IconButton {...trailingAction} style={styles.action} />}
+            </InputFrame>
+        </Field>
+    );
+}
+
+const styles = StyleSheet.create({
+    input: {
+        ...fonts.regular,
+        // InputFrame draws the focus indicator.
+        ...Platform.select({ web: { outlineStyle: 'none' } }),
+        flex: 1,
+        minWidth: 0,
+        minHeight: layout.touchTarget,
+        paddingHorizontal: 0,
+        paddingVertical: spacing.sm,
+        fontSize: typography.body.fontSize,
+        color: colors.text,
+    },
+    multiline: { minHeight: 96, maxHeight: 200, paddingVertical: spacing.md, textAlignVertical: 'top' },
+    disabled: { color: colors.textMuted },
+    action: { marginRight: -10 },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { create } from 'zustand';
+import { useHardwareBack } from './useHardwareBack';
+
+/** The ids of the open dialogs and sheets, topmost last. */
+const useModalStore = create(() => ({ modalIds: [] }));
+
+export function useHasOpenModal() {
+    return useModalStore((state) => state.modalIds.length > 0);
+}
+
+function useEscapeKey(isEnabled, onEscape) {
+    const handleKeyDown = useEffectEvent((event) => event.key === 'Escape' && onEscape());
+
+    useEffect(() => {
+        if (!isEnabled || Platform.OS !== 'web') {
+            return undefined;
+        }
+        // Capture phase, because react-native-web's TextInput stops the propagation of key events.
+        const listener = (event) => handleKeyDown(event);
+        document.addEventListener('keydown', listener, true);
+        return () => document.removeEventListener('keydown', listener, true);
+    }, [isEnabled]);
+}
+
+/** In a browser, returns the focus on unmount to the element that had it on mount. */
+function useFocusRestoration() {
+    const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+
+    useEffect(() => {
+        if (!opener) {
+            return undefined;
+        }
+        // Deferred by a frame, because the opener is inert until the next render.
+        return () => requestAnimationFrame(() => document.activeElement === document.body && opener.focus());
+    }, [opener]);
+}
+
+/** Registers a mounted dialog or sheet. While it is topmost, Android's back button and Escape call `onClose`. */
+export function useModalLayer(onClose) {
+    const modalId = useId();
+    const isTopmost = useModalStore((state) => state.modalIds.at(-1) === modalId);
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        useModalStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
+        return () => useModalStore.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));
+    }, [modalId]);
+
+    useHardwareBack(isTopmost, onClose);
+    useEscapeKey(isTopmost, onClose);
+    useFocusRestoration();
+}

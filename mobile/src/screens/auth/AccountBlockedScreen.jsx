@@ -1,0 +1,5 @@
+import { AuthLayout } from '../../components/auth/AuthLayout';
+
+export function AccountBlockedScreen() {
+    return <AuthLayout title="Your account" />;
+}

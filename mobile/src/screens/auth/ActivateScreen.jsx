@@ -1,0 +1,5 @@
+import { AuthLayout } from '../../components/auth/AuthLayout';
+
+export function ActivateScreen() {
+    return <AuthLayout title="Activate" />;
+}

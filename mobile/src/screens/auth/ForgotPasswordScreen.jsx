@@ -1,0 +1,5 @@
+import { AuthLayout } from '../../components/auth/AuthLayout';
+
+export function ForgotPasswordScreen() {
+    return <AuthLayout title="Forgot password" />;
+}

@@ -1,0 +1,5 @@
+import { AuthLayout } from '../../components/auth/AuthLayout';
+
+export function SignInScreen() {
+    return <AuthLayout title="Sign in" />;
+}

@@ -1,0 +1,17 @@
+import { triggerHaptic } from './haptics';
+
+/**
+ * Copies an ApiError onto a react-hook-form `form`. Each entry of `error.fields` that names a form field is shown
+ * beside that field. If none does, `error.message` becomes the root error that FormError shows.
+ */
+export function applyServerErrors(form, error) {
+    triggerHaptic('error');
+    const fieldErrors = Object.entries(error.fields ?? {}).filter(([name]) => form.getValues(name) !== undefined);
+    if (fieldErrors.length === 0) {
+        form.setError('root.server', { type: 'server', message: error.message });
+        return;
+    }
+    fieldErrors.forEach(([name, message], index) => {
+        form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 });
+    });
+}
