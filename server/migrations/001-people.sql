@@ -1,0 +1,41 @@
+CREATE TABLE accounts (
+    id uuid PRIMARY KEY,
+    -- Null until the invitation is accepted.
+    password_hash text,
+    created_at timestamptz(3) NOT NULL
+);
+
+CREATE TABLE sessions (
+    id uuid PRIMARY KEY,
+    account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX sessions_by_account ON sessions (account_id);
+
+CREATE TABLE departments (
+    id uuid PRIMARY KEY,
+    name text NOT NULL,
+    head_user_id uuid
+);
+
+CREATE TABLE users (
+    id uuid PRIMARY KEY,
+    auth_id uuid NOT NULL UNIQUE REFERENCES accounts,
+    full_name text NOT NULL,
+    email text NOT NULL UNIQUE,
+    role text CHECK (role IN ('staff', 'manager', 'admin')),
+    department_id uuid REFERENCES departments,
+    active boolean NOT NULL DEFAULT true,
+    push_enabled boolean NOT NULL DEFAULT true,
+    reminder_lead_hours integer NOT NULL DEFAULT 24 CHECK (reminder_lead_hours IN (1, 3, 24)),
+    deputy_id uuid REFERENCES users,
+    away_starts_at timestamptz(3),
+    away_ends_at timestamptz(3),
+    -- Whether the user was away when their tasks were last reconciled.
+    away_applied boolean NOT NULL DEFAULT false,
+    created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX users_by_department ON users (department_id, role);
+CREATE INDEX users_admins ON users (id) WHERE role = 'admin';
+
+ALTER TABLE departments ADD FOREIGN KEY (head_user_id) REFERENCES users;

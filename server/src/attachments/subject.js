@@ -1,0 +1,3 @@
+import { defineAttachmentModels } from './models.js';
+
+export const attachmentsSubject = { defineModels: defineAttachmentModels };

@@ -1,0 +1,3 @@
+import { defineAuthModels } from './models.js';
+
+export const authSubject = { defineModels: defineAuthModels };

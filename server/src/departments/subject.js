@@ -1,0 +1,3 @@
+import { defineDepartmentModels } from './models.js';
+
+export const departmentsSubject = { defineModels: defineDepartmentModels };

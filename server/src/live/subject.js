@@ -1,0 +1,33 @@
+import { authenticateRequest } from '../auth/authenticate.js';
+import { listSubscribedTopics } from './messages.js';
+
+const STREAM_HEADERS = {
+    'Content-Type': 'text/event-stream',
+    // Keeps compression and proxies from buffering the events.
+    'Cache-Control': 'no-store, no-transform',
+    'X-Accel-Buffering': 'no',
+};
+
+async function openStream(context, { actor, request, response }) {
+    const topics = listSubscribedTopics(actor);
+    response.writeHead(200, STREAM_HEADERS);
+    context.streamHub.subscribe(response, topics);
+
+    // A disconnect message that arrived between authentication and subscription would have missed this stream.
+    const currentActor = await authenticateRequest(context, request);
+    if (!currentActor.active || listSubscribedTopics(currentActor).join() !== topics.join()) {
+        response.end();
+    }
+}
+
+export const liveSubject = {
+    routes: [
+        {
+            method: 'get',
+            path: '/events/stream',
+            summary: 'Receive task, notification, event, user and resync events',
+            responseType: 'text/event-stream',
+            handle: openStream,
+        },
+    ],
+};

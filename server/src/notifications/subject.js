@@ -1,0 +1,3 @@
+import { defineNotificationModels } from './models.js';
+
+export const notificationsSubject = { defineModels: defineNotificationModels };

@@ -1,0 +1,8 @@
+// SQL conditions on the `tasks` row `t`.
+import { CLOSED_STATUSES, WORKLOAD_STATUSES } from '@countersign/domain/tasks/constants.js';
+import { buildConstantListSql } from '../db/modelSql.js';
+
+export const IS_OPEN_SQL = `t.status NOT IN ${buildConstantListSql(CLOSED_STATUSES)}`;
+export const IS_WORKLOAD_SQL = `t.status IN ${buildConstantListSql(WORKLOAD_STATUSES)}`;
+export const IS_OVERDUE_SQL = `(t.deadline < $now AND ${IS_OPEN_SQL})`;
+export const IS_FLAGGED_SQL = `(t.flags <> '[]')`;

@@ -1,0 +1,83 @@
+import { getAudience } from '@countersign/domain/tasks/access.js';
+import { countRemainingSteps } from '@countersign/domain/tasks/state.js';
+import { foldCase } from '@countersign/domain/text.js';
+import { saveChanges } from '../db/saveChanges.js';
+import { enqueueJob } from '../jobs/queue.js';
+import { ADMINS_TOPIC, getManagersTopic, getUserTopic, publishMessages } from '../live/messages.js';
+import { buildNotification, buildNotificationMessage } from '../notifications/records.js';
+import { TASK_COLLECTIONS } from './models.js';
+
+export function buildTaskRecord(task) {
+    const { steps, stages, decisions, attachments, activity, people, ...columns } = task;
+    return {
+        ...columns,
+        searchTitle: foldCase(task.title),
+        stepsDone: steps.length - countRemainingSteps(task),
+        stepsTotal: steps.length,
+        stagesTotal: stages.length,
+    };
+}
+
+/** The message for everyone who sees any of `taskStates`, which are states of one task. */
+function buildTaskMessage(taskStates) {
+    const topics = taskStates
+        .map(getAudience)
+        .flatMap(({ userIds, departmentIds }) => [
+            ...userIds.map(getUserTopic),
+            ...departmentIds.map(getManagersTopic),
+        ]);
+    return { name: 'task', id: taskStates[0].id, topics: [ADMINS_TOPIC, ...new Set(topics)] };
+}
+
+// Actions copy only the records that they change, so identity tells which ones to write.
+function listChangedRecords({ before, after }, name) {
+    const previousRecords = new Set(before?.[name]);
+    return after[name].filter((record) => !previousRecords.has(record));
+}
+
+function listRemovedRecords({ before, after }, name) {
+    const remainingIds = new Set(after[name].map(({ id }) => id));
+    return before?.[name].filter(({ id }) => !remainingIds.has(id)) ?? [];
+}
+
+async function enqueueFileDeletion(context, attachments) {
+    if (attachments.length > 0) {
+        await enqueueJob(context, 'deleteFiles', { storageKeys: attachments.map(({ storageKey }) => storageKey) });
+    }
+}
+
+/** Saves a transition of domain/tasks/transitions.js with its notifications and live messages. */
+export async function saveTransition(context, transition) {
+    const { before, after, notices } = transition;
+    if (after === before) {
+        return;
+    }
+    const { models } = context;
+    const notifications = notices.map((notice) => buildNotification(notice, after.updatedAt));
+    await saveChanges(context, {
+        upserts: [
+            { model: models.Task, records: [buildTaskRecord(after)] },
+            { model: models.Notification, records: notifications },
+            ...TASK_COLLECTIONS.map(({ name, modelName }) => ({
+                model: models[modelName],
+                records: listChangedRecords(transition, name),
+            })),
+        ],
+        deletions: TASK_COLLECTIONS.map(({ name, modelName }) => ({
+            model: models[modelName],
+            ids: listRemovedRecords(transition, name).map(({ id }) => id),
+        })),
+        messages: [buildTaskMessage([after, before].filter(Boolean)), ...notifications.map(buildNotificationMessage)],
+    });
+    await enqueueFileDeletion(context, listRemovedRecords(transition, 'attachments'));
+}
+
+export async function destroyTask(context, task) {
+    await context.models.Task.destroy({ where: { id: task.id } });
+    const notifications = await context.database.queryRows(
+        'DELETE FROM notifications WHERE target_id = $taskId RETURNING id, user_id AS "userId"',
+        { taskId: task.id },
+    );
+    await publishMessages(context, [buildTaskMessage([task]), ...notifications.map(buildNotificationMessage)]);
+    await enqueueFileDeletion(context, task.attachments);
+}

@@ -1,0 +1,22 @@
+import { DataTypes } from 'sequelize';
+import { createId } from '../db/ids.js';
+
+const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
+
+export function defineUserModels(sequelize) {
+    sequelize.define('User', {
+        id: { type: UUID, primaryKey: true, defaultValue: createId },
+        authId: UUID,
+        fullName: TEXT,
+        email: TEXT,
+        role: TEXT,
+        departmentId: UUID,
+        active: BOOLEAN,
+        pushEnabled: BOOLEAN,
+        reminderLeadHours: INTEGER,
+        deputyId: UUID,
+        awayStartsAt: DATE,
+        awayEndsAt: DATE,
+        createdAt: DATE,
+    });
+}

@@ -1,0 +1,3 @@
+import { defineUserModels } from './models.js';
+
+export const usersSubject = { defineModels: defineUserModels };
