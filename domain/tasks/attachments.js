@@ -20,7 +20,7 @@ export function addAttachment(task, command) {
 export function removeAttachment(task, command) {
     const attachment = task.attachments.find(({ id }) => id === command.input.attachmentId);
     if (!attachment) {
-        throw new DomainError(TASK_REFUSALS.attachmentNotFound);
+        throw new DomainError(TASK_REFUSALS.notFound);
     }
     assertAllowed(checkRemoveAttachment(task, command.actor, attachment.kind));
     const attachments = task.attachments.filter(({ id }) => id !== attachment.id);

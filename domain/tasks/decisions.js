@@ -5,10 +5,9 @@ import { TASK_REFUSALS } from './refusals.js';
 import { advanceToStage, replaceStage } from './stages.js';
 
 /** Stages reset in each round, so the decision is also appended to the permanent `task.decisions`. */
-function recordDecision(task, stage, { input, now, createId }) {
+function recordDecision(task, stage, { input, now }) {
     const outcome = { decision: input.decision, comment: input.comment || null, decidedAt: now };
     const decisionRecord = {
-        id: createId(),
         taskId: task.id,
         round: task.round,
         stageOrder: stage.order,
@@ -25,7 +24,7 @@ export function decideStage(task, command) {
     const { actor, input, now } = command;
     const stage = task.stages.find(({ id }) => id === input.stageId);
     if (!stage) {
-        throw new DomainError(TASK_REFUSALS.stageNotFound);
+        throw new DomainError(TASK_REFUSALS.notFound);
     }
     assertAllowed(checkDecide(task, actor, stage) ?? checkVersion(task, input.version));
 

@@ -18,7 +18,7 @@ export function startTask(task, command) {
 export function tickStep(task, { actor, input, now }) {
     const targetStep = task.steps.find((step) => step.id === input.stepId);
     if (!targetStep) {
-        throw new DomainError(TASK_REFUSALS.stepNotFound);
+        throw new DomainError(TASK_REFUSALS.notFound);
     }
     assertAllowed(checkTick(task, actor));
     if (targetStep.done === input.done) {

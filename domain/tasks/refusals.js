@@ -5,10 +5,7 @@ function defineRefusal(kind, code, message) {
 }
 
 export const TASK_REFUSALS = {
-    notFound: defineRefusal('notFound', 'task_not_found', 'This task was deleted, or is no longer yours to see.'),
-    stepNotFound: defineRefusal('notFound', 'step_not_found', 'This step is no longer part of the task.'),
-    stageNotFound: defineRefusal('notFound', 'stage_not_found', 'This stage is no longer part of the task.'),
-    attachmentNotFound: defineRefusal('notFound', 'attachment_not_found', 'This file has been removed.'),
+    notFound: defineRefusal('notFound', 'not_found', 'This has been removed, or is no longer yours to see.'),
 
     notAssignee: defineRefusal('forbidden', 'not_assignee', 'Only an assignee of the task can do this.'),
     notCreator: defineRefusal('forbidden', 'not_creator', 'Only the person who created the task can do this.'),

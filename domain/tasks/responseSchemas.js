@@ -32,7 +32,7 @@ const stage = z.object({
     decidedAt: timestamp.nullable(),
 });
 
-const decision = stage.omit({ order: true }).extend({ round: z.int(), stageOrder: z.int() });
+const decision = stage.omit({ id: true, order: true }).extend({ round: z.int(), stageOrder: z.int() });
 
 export const attachmentResponseSchema = z.object({
     id,
