@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/theme';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+/** The first line of a task's card: its title, a flag for high priority, and `children` (a chip) at the end. */
+export function TaskTitle({ task, children }) {
+    const isCancelled = task.status === 'cancelled';
+    return (
+        <Row align="flex-start">
+            <Row gap="xs" align="flex-start" style={styles.titleRow}>
+                <Text
+                    variant="heading"
+                    color={isCancelled ? colors.textMuted : colors.text}
+                    numberOfLines={2}
+                    style={styles.title}
+                >
+                    {task.title}
+                </Text>
+                {task.priority === 'high' && (
+                    <Icon name="flag" size={14} color={colors.danger} label="High priority" style={styles.flag} />
+                )}
+            </Row>
+            {children}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    titleRow: { flex: 1 },
+    title: { flexShrink: 1 },
+    flag: { marginTop: 4 },
+});
