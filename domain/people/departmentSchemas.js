@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { createPageQuerySchema, createTextSchema, idSchema } from '../schemas.js';
+import { collapseWhitespace, MAX_NAME_LENGTH, NAME_CURSOR_PATTERN } from './names.js';
+
+export const departmentNameSchema = createTextSchema('The department name', { min: 1, max: MAX_NAME_LENGTH }).overwrite(
+    collapseWhitespace,
+);
+
+export const createDepartmentSchema = z.object({ name: departmentNameSchema, headUserId: idSchema.nullish() });
+
+export const updateDepartmentSchema = createDepartmentSchema.partial();
+
+export const departmentListQuerySchema = createPageQuerySchema(NAME_CURSOR_PATTERN);
+
+export const departmentResponseSchema = z.object({
+    id: z.string(),
+    name: z.string(),
+    headUserId: z.string().nullable(),
+    headName: z.string().nullable(),
+    /** Includes invited and deactivated users. */
+    memberCount: z.int(),
+});

@@ -1,0 +1,16 @@
+import { foldCase } from '../text.js';
+
+export const MAX_NAME_LENGTH = 120;
+/** The id and the base64url search name of the first row of a page. */
+export const NAME_CURSOR_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\.[\w-]*$/;
+
+const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+
+export function collapseWhitespace(text) {
+    return text.replace(/\s+/g, ' ').trim();
+}
+
+/** The form in which names are searched and sorted: without case or accents, so that "muller" finds "Müller". */
+export function getSearchName(name) {
+    return foldCase(collapseWhitespace(name)).normalize('NFD').replace(COMBINING_DIACRITICS, '').normalize('NFC');
+}
