@@ -1,3 +1,4 @@
 import { defineNotificationModels } from './models.js';
+import { notificationRoutes } from './routes.js';
 
-export const notificationsSubject = { defineModels: defineNotificationModels };
+export const notificationsSubject = { defineModels: defineNotificationModels, routes: notificationRoutes };

@@ -1,0 +1,3 @@
+export const NOTIFICATION_REFUSALS = {
+    notFound: { kind: 'notFound', code: 'notification_not_found', message: 'This notification is no longer there.' },
+};

@@ -1,0 +1,30 @@
+import { saveChanges } from '../db/saveChanges.js';
+import { publishMessages } from '../live/messages.js';
+import { getNotification } from './queries.js';
+import { buildNotification, buildNotificationMessage } from './records.js';
+
+/** Stores and publishes any number of `notices` in one statement. */
+export async function sendNotices(context, notices) {
+    const now = context.getNow();
+    const records = notices.map((notice) => buildNotification(notice, now));
+    await saveChanges(context, {
+        upserts: [{ model: context.models.Notification, records }],
+        messages: records.map(buildNotificationMessage),
+    });
+}
+
+export function setNotificationRead(context, actor, { notificationId, read }) {
+    return context.database.runInTransaction(async () => {
+        await context.models.Notification.update({ read }, { where: { id: notificationId, userId: actor.id } });
+        const notification = await getNotification(context, actor, notificationId);
+        await publishMessages(context, [buildNotificationMessage(notification)]);
+        return notification;
+    });
+}
+
+export function markAllNotificationsRead(context, actor) {
+    return context.database.runInTransaction(async () => {
+        await context.models.Notification.update({ read: true }, { where: { userId: actor.id, read: false } });
+        await publishMessages(context, [buildNotificationMessage({ id: null, userId: actor.id })]);
+    });
+}
