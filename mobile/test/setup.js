@@ -11,7 +11,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: (byteCount) => require('node:crypto').randomBytes(byteCount) }));
+jest.mock('expo-secure-store', () => {
+    const values = new Map();
+    return {
+        getItemAsync: async (key) => values.get(key) ?? null,
+        setItemAsync: async (key, value) => values.set(key, value),
+        deleteItemAsync: async (key) => values.delete(key),
+    };
+});
 
 // FlashList renders no rows until it has measured itself. Its own jestSetup.js (2.0.2) mocks the same functions, but
 // also replaces FlashList with an export that does not exist.

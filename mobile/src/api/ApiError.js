@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const CLIENT_ERROR_MESSAGES = {
     network: "Can't reach the server. Check your connection and try again.",

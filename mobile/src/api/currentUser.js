@@ -1,5 +1,5 @@
 import { partialMatchKey, QueryObserver } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { apiClient } from './client';
 import { queryClient } from './queryClient';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 import { create } from 'zustand';
 
 import { subscribeToOtherTabs } from '../utils/browserTabs';

@@ -1,0 +1,12 @@
+import { createApp } from '@countersign/mobile/App';
+import { registerRootComponent } from 'expo';
+
+import { createLocalPushChannel } from './localPushChannel';
+import { systemNotifications } from './systemNotifications';
+
+const pushChannel = createLocalPushChannel(systemNotifications);
+
+// Browser tests read the delivered notifications from this global.
+globalThis.pushRecord = pushChannel.record;
+
+registerRootComponent(createApp({ pushChannel }));

@@ -1,0 +1,1 @@
+module.exports = require('@countersign/mobile/babel.config.js');

@@ -1,0 +1,65 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { fetch } from 'expo/fetch';
+
+import { createDeferred } from '../../test/apiStub';
+import {
+    markServerReachable,
+    OFFLINE_CHECK_INTERVAL_MS,
+    reportRequestFailure,
+    startConnectivityMonitor,
+} from './connectivity';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+jest.useFakeTimers();
+
+let stopMonitor;
+
+async function emitNetInfoState(state) {
+    const [listener] = NetInfo.addEventListener.mock.lastCall;
+    listener(state);
+    await jest.advanceTimersByTimeAsync(0);
+}
+
+beforeEach(() => {
+    fetch.mockReset().mockResolvedValue({ ok: true });
+    markServerReachable();
+    stopMonitor = startConnectivityMonitor();
+});
+
+afterEach(() => stopMonitor());
+
+test('goes offline when the network changes and the server does not answer', async () => {
+    fetch.mockRejectedValue(new Error('Network request failed'));
+    await emitNetInfoState({ isConnected: false });
+    expect(onlineManager.isOnline()).toBe(false);
+});
+
+test('stays online when NetInfo reports offline but the server answers', async () => {
+    await emitNetInfoState({ isConnected: false });
+    expect(onlineManager.isOnline()).toBe(true);
+});
+
+test('stays online after a single failed request', async () => {
+    reportRequestFailure();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(onlineManager.isOnline()).toBe(true);
+});
+
+test('returns online without a NetInfo event once the server answers', async () => {
+    onlineManager.setOnline(false);
+    await jest.advanceTimersByTimeAsync(OFFLINE_CHECK_INTERVAL_MS);
+    expect(onlineManager.isOnline()).toBe(true);
+});
+
+test('ignores a failed health check that an API response has superseded', async () => {
+    const healthResponse = createDeferred();
+    fetch.mockReturnValue(healthResponse.promise);
+    reportRequestFailure();
+
+    markServerReachable();
+    healthResponse.resolve({ ok: false });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onlineManager.isOnline()).toBe(true);
+});
