@@ -17,6 +17,7 @@ const UNTRANSPILED_PACKAGES = [
     '@shopify/flash-list',
     '@gorhom',
     '@formatjs',
+    'uuid',
     'victory',
 ];
 
