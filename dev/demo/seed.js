@@ -1,0 +1,51 @@
+import { createContext } from '@countersign/server/src/context.js';
+import { FEATURED_TASKS } from './featuredTasks.js';
+import { generateHistory } from './history.js';
+import { markOldNotificationsRead } from './notifications.js';
+import { createPeople, schedulePeopleChanges } from './organization.js';
+import { buildSameDayTasks } from './sameDayTasks.js';
+import { scheduleTaskScript } from './taskScripts.js';
+import { createWorkingTime } from './workingTime.js';
+
+const ACCOUNT_CREATION_DAY = -140;
+
+async function replayHistory(serverContext, now) {
+    let replayTime;
+    const context = { ...serverContext, getNow: () => replayTime };
+    const { timeZone } = context.config;
+    const workingTime = createWorkingTime(now, timeZone);
+    const users = await createPeople(context, workingTime.resolveDay(ACCOUNT_CREATION_DAY));
+
+    const demo = { context, users, workingTime };
+    const taskScripts = [...generateHistory(), ...FEATURED_TASKS, ...buildSameDayTasks(now, timeZone)];
+    const commands = [
+        ...taskScripts.flatMap((script) => scheduleTaskScript(demo, script)),
+        ...schedulePeopleChanges(demo),
+        { at: now, run: () => markOldNotificationsRead(context) },
+    ];
+    for (const { at, run } of commands.toSorted((first, second) => Date.parse(first.at) - Date.parse(second.at))) {
+        replayTime = at;
+        await run();
+    }
+}
+
+/**
+ * Fills a database that has no users with the demo university, in one transaction, by running the server's commands
+ * at past times up to `now`. Resolves to whether it seeded.
+ */
+export async function seedDemoUniversity(config, { now = new Date().toISOString() } = {}) {
+    const context = await createContext({ config });
+    const { database, models } = context;
+    try {
+        return await database.runInTransaction(async () => {
+            await database.acquireLock('demo-seed');
+            if ((await models.User.count()) > 0) {
+                return false;
+            }
+            await replayHistory(context, now);
+            return true;
+        });
+    } finally {
+        await database.close();
+    }
+}
