@@ -42,3 +42,12 @@ jest.mock('expo-constants', () => {
         default: { ...constants.default, expoConfig: { version: '1.0.0', extra } },
     };
 });
+
+// @react-navigation/stack probes for the deprecated InteractionManager on import, which logs in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+    const { default: warnOnce } = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
+    return {
+        __esModule: true,
+        default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+    };
+});

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 import { apiClient } from '../api/client';
 import { queryKeys } from '../api/queryKeys';
 

@@ -15,3 +15,14 @@ export function applyServerErrors(form, error) {
         form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 });
     });
 }
+
+/** Returns a handler that validates `form`, awaits `submit(values)`, and shows a rejection on the form. */
+export function createSubmitHandler(form, submit) {
+    return form.handleSubmit(async (values) => {
+        try {
+            await submit(values);
+        } catch (error) {
+            applyServerErrors(form, error);
+        }
+    });
+}
