@@ -12,9 +12,39 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_account ON sessions (account_id);
 
+CREATE TABLE refresh_tokens (
+    token_hash text PRIMARY KEY,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    -- One more than the generation of the token that was exchanged for this one.
+    generation integer NOT NULL,
+    expires_at timestamptz(3) NOT NULL
+);
+CREATE INDEX refresh_tokens_by_session ON refresh_tokens (session_id);
+CREATE INDEX refresh_tokens_by_expiry ON refresh_tokens (expires_at);
+
+CREATE TABLE account_codes (
+    id uuid PRIMARY KEY,
+    account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    purpose text NOT NULL CHECK (purpose IN ('invitation', 'reset')),
+    state text NOT NULL DEFAULT 'queued' CHECK (state IN ('queued', 'undeliverable', 'sent')),
+    -- Both are null until the mail job generates the code.
+    code_hash text,
+    expires_at timestamptz(3),
+    failed_attempt_count integer NOT NULL DEFAULT 0,
+    UNIQUE (account_id, purpose)
+);
+
+-- The columns that rate-limiter-flexible expects.
+CREATE TABLE rate_limits (
+    key varchar(255) PRIMARY KEY,
+    points integer NOT NULL DEFAULT 0,
+    expire bigint
+);
+
 CREATE TABLE departments (
     id uuid PRIMARY KEY,
     name text NOT NULL,
+    search_name text COLLATE "C" NOT NULL,
     head_user_id uuid
 );
 
@@ -22,6 +52,7 @@ CREATE TABLE users (
     id uuid PRIMARY KEY,
     auth_id uuid NOT NULL UNIQUE REFERENCES accounts,
     full_name text NOT NULL,
+    search_name text COLLATE "C" NOT NULL,
     email text NOT NULL UNIQUE,
     role text CHECK (role IN ('staff', 'manager', 'admin')),
     department_id uuid REFERENCES departments,
@@ -35,6 +66,7 @@ CREATE TABLE users (
     away_applied boolean NOT NULL DEFAULT false,
     created_at timestamptz(3) NOT NULL
 );
+CREATE INDEX users_by_name ON users (search_name, id);
 CREATE INDEX users_by_department ON users (department_id, role);
 CREATE INDEX users_admins ON users (id) WHERE role = 'admin';
 

@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { createId } from '../db/ids.js';
 
-const { DATE, TEXT, UUID } = DataTypes;
+const { DATE, INTEGER, TEXT, UUID } = DataTypes;
 
 export function defineAuthModels(sequelize) {
     sequelize.define('Account', {
@@ -13,5 +13,20 @@ export function defineAuthModels(sequelize) {
         id: { type: UUID, primaryKey: true, defaultValue: createId },
         accountId: UUID,
         createdAt: DATE,
+    });
+    sequelize.define('RefreshToken', {
+        tokenHash: { type: TEXT, primaryKey: true },
+        sessionId: UUID,
+        generation: INTEGER,
+        expiresAt: DATE,
+    });
+    sequelize.define('AccountCode', {
+        id: { type: UUID, primaryKey: true, defaultValue: createId },
+        accountId: UUID,
+        purpose: TEXT,
+        state: { type: TEXT, defaultValue: 'queued' },
+        codeHash: TEXT,
+        expiresAt: DATE,
+        failedAttemptCount: { type: INTEGER, defaultValue: 0 },
     });
 }

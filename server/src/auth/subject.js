@@ -1,3 +1,14 @@
+import { sendCodeMail, sendResetMail } from './codeMail.js';
+import { deleteExpiredCodes } from './codes.js';
 import { defineAuthModels } from './models.js';
+import { createRateLimits, deleteExpiredRateLimits } from './rateLimits.js';
+import { authRoutes } from './routes.js';
+import { deleteExpiredSessions } from './sessions.js';
 
-export const authSubject = { defineModels: defineAuthModels };
+export const authSubject = {
+    defineModels: defineAuthModels,
+    createServices: ({ database }) => ({ rateLimits: createRateLimits(database.sequelize) }),
+    routes: authRoutes,
+    jobs: { sendCodeMail, sendResetMail },
+    sweeps: { deleteExpiredCodes, deleteExpiredRateLimits, deleteExpiredSessions },
+};

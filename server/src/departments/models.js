@@ -1,12 +1,13 @@
 import { DataTypes } from 'sequelize';
 import { createId } from '../db/ids.js';
+import { defineNameAttributes } from '../db/namedRecords.js';
 
-const { TEXT, UUID } = DataTypes;
+const { UUID } = DataTypes;
 
 export function defineDepartmentModels(sequelize) {
     sequelize.define('Department', {
         id: { type: UUID, primaryKey: true, defaultValue: createId },
-        name: TEXT,
+        ...defineNameAttributes('name'),
         headUserId: UUID,
     });
 }

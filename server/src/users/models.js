@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { createId } from '../db/ids.js';
+import { defineNameAttributes } from '../db/namedRecords.js';
 
 const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
 
@@ -7,7 +8,7 @@ export function defineUserModels(sequelize) {
     sequelize.define('User', {
         id: { type: UUID, primaryKey: true, defaultValue: createId },
         authId: UUID,
-        fullName: TEXT,
+        ...defineNameAttributes('fullName'),
         email: TEXT,
         role: TEXT,
         departmentId: UUID,

@@ -1,3 +1,4 @@
 import { defineUserModels } from './models.js';
+import { userRoutes } from './routes.js';
 
-export const usersSubject = { defineModels: defineUserModels };
+export const usersSubject = { defineModels: defineUserModels, routes: userRoutes };
