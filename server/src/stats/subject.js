@@ -1,1 +1,3 @@
-export const statsSubject = {};
+import { statsRoutes } from './routes.js';
+
+export const statsSubject = { routes: statsRoutes };
