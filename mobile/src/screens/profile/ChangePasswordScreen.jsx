@@ -1,6 +1,77 @@
+import { ACCOUNT_LIMITS, changePasswordSchema } from '@countersign/domain/people/authSchemas.js';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { changePassword } from '../../api/profile';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionCard } from '../../components/SectionCard';
+import { Text } from '../../components/Text';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { showSuccess } from '../../utils/feedback';
+import { applyServerErrors } from '../../utils/formErrors';
 
-export function ChangePasswordScreen() {
-    return <Screen header={<Header title="Change password" />} />;
+export function ChangePasswordScreen({ navigation }) {
+    const isOnline = useIsOnline();
+    const form = useForm({
+        resolver: zodResolver(changePasswordSchema),
+        defaultValues: { currentPassword: '', newPassword: '' },
+    });
+    const { control, formState } = form;
+    const disableGuard = useUnsavedChangesGuard(formState.isDirty);
+
+    const submitForm = form.handleSubmit(async (values) => {
+        try {
+            await changePassword(values);
+            showSuccess('Password changed');
+            disableGuard();
+            navigation.goBack();
+        } catch (error) {
+            applyServerErrors(form, error);
+        }
+    });
+
+    const footer = (
+        <>
+            {!isOnline && (
+                <Text variant="caption" align="center">
+                    You can save when you are back online.
+                </Text>
+            )}
+            <Button label="Save password" loading={formState.isSubmitting} disabled={!isOnline} onPress={submitForm} />
+        </>
+    );
+
+    return (
+        <ScrollScreen header={<Header title="Change password" />} footer={footer}>
+            <FormError control={control} />
+            <SectionCard icon="lock" title="Your password">
+                <FormTextField
+                    password
+                    control={control}
+                    name="currentPassword"
+                    label="Current password"
+                    autoComplete="current-password"
+                    enterKeyHint="next"
+                    submitBehavior="submit"
+                    onSubmitEditing={() => form.setFocus('newPassword')}
+                />
+                <FormTextField
+                    password
+                    control={control}
+                    name="newPassword"
+                    label="New password"
+                    hint={`At least ${ACCOUNT_LIMITS.minPasswordLength} characters. A few words work well.`}
+                    autoComplete="new-password"
+                    enterKeyHint="done"
+                    onSubmitEditing={submitForm}
+                />
+            </SectionCard>
+            <Banner icon="smartphone" message="You stay signed in here. Your other devices are signed out." />
+        </ScrollScreen>
+    );
 }
