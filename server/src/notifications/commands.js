@@ -3,6 +3,11 @@ import { publishMessages } from '../live/messages.js';
 import { getNotification } from './queries.js';
 import { buildNotification, buildNotificationMessage } from './records.js';
 
+// A locked row is being marked or deleted already, and waiting for it could deadlock with a task's deletion.
+const MARK_ALL_READ_SQL = `
+    UPDATE notifications SET read = true
+    WHERE id IN (SELECT id FROM notifications WHERE user_id = $userId AND NOT read FOR UPDATE SKIP LOCKED)`;
+
 /** Stores and publishes any number of `notices` in one statement. */
 export async function sendNotices(context, notices) {
     const now = context.getNow();
@@ -24,7 +29,7 @@ export function setNotificationRead(context, actor, { notificationId, read }) {
 
 export function markAllNotificationsRead(context, actor) {
     return context.database.runInTransaction(async () => {
-        await context.models.Notification.update({ read: true }, { where: { userId: actor.id, read: false } });
+        await context.database.queryRows(MARK_ALL_READ_SQL, { userId: actor.id });
         await publishMessages(context, [buildNotificationMessage({ id: null, userId: actor.id })]);
     });
 }

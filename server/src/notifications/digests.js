@@ -1,0 +1,71 @@
+import { hasProfile } from '@countersign/domain/roles.js';
+import { addMinutes } from 'date-fns/addMinutes';
+import { sendMail } from '../mail/sendMail.js';
+import { listDueUserIds, loadDigest, tryLockCursor, updateCursor } from './digestCursors.js';
+import { buildDigestContent } from './digestMail.js';
+
+export const UNREAD_DELAY_MINUTES = 10;
+export const MAX_DIGEST_ITEM_COUNT = 20;
+const MIN_MAIL_INTERVAL_MINUTES = 10;
+const PERMANENT_REJECTION_RETRY_MINUTES = 6 * 60;
+// Longer than the SMTP timeouts of one mail together.
+const LOCK_DURATION_MINUTES = 5;
+
+function getTimeIn({ getNow }, minutes) {
+    return addMinutes(getNow(), minutes).toISOString();
+}
+
+/** Whether the SMTP server refused this recipient or message. Any other error would recur for the next user. */
+function isMailRejection(error) {
+    return ['RCPT TO', 'DATA'].includes(error.command);
+}
+
+/** Returns whether a mail was sent. */
+async function mailUnreadNotifications(context, userId, cutoff) {
+    const user = await context.models.User.findByPk(userId, { raw: true });
+    if (!user.pushEnabled || !user.active || !hasProfile(user)) {
+        return false;
+    }
+    const digest = await loadDigest(context, userId, { cutoff, limit: MAX_DIGEST_ITEM_COUNT });
+    if (digest.totalCount === 0) {
+        return false;
+    }
+    await sendMail(context, user, buildDigestContent(digest, context.config.publicUrl));
+    return true;
+}
+
+async function handleDigestError(context, userId, error) {
+    if (!isMailRejection(error)) {
+        await updateCursor(context, userId, { lockedUntil: context.getNow() });
+        throw error;
+    }
+    const { responseCode } = error;
+    context.logger.warn({ userId, responseCode }, 'SMTP server rejected a digest');
+    const retryMinutes = responseCode >= 500 ? PERMANENT_REJECTION_RETRY_MINUTES : MIN_MAIL_INTERVAL_MINUTES;
+    await updateCursor(context, userId, { lockedUntil: getTimeIn(context, retryMinutes) });
+}
+
+async function processDigest(context, userId, cutoff) {
+    let wasSent;
+    try {
+        wasSent = await mailUnreadNotifications(context, userId, cutoff);
+    } catch (error) {
+        await handleDigestError(context, userId, error);
+        return;
+    }
+    const lockedUntil = getTimeIn(context, wasSent ? MIN_MAIL_INTERVAL_MINUTES : 0);
+    await updateCursor(context, userId, { processedUntil: cutoff, lockedUntil });
+}
+
+/** Mails each user the notifications that stayed unread. It holds no database connection while it waits for SMTP. */
+export async function sendDigests(context, { signal } = {}) {
+    const cutoff = getTimeIn(context, -UNREAD_DELAY_MINUTES);
+    for (const userId of await listDueUserIds(context, cutoff)) {
+        if (signal?.aborted) {
+            return;
+        }
+        if (await tryLockCursor(context, userId, getTimeIn(context, LOCK_DURATION_MINUTES))) {
+            await processDigest(context, userId, cutoff);
+        }
+    }
+}
