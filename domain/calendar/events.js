@@ -1,4 +1,4 @@
-// Each function returns `{ event, notice }`. `notice` is `{ type, targetId, title, body }` for everyone, or null.
+// Each `apply` function returns `{ event, notice }`. `notice` is null, or a notice without its `userId`.
 import { subHours } from 'date-fns/subHours';
 import { formatTimestamp } from '../periods.js';
 import { parseInput } from '../schemas.js';
@@ -8,6 +8,10 @@ export const EVENT_REMINDER_LEAD_HOURS = 24;
 
 export function getEventReminderTime({ startsAt }) {
     return subHours(startsAt, EVENT_REMINDER_LEAD_HOURS).toISOString();
+}
+
+export function isEventReminderDue(event, now) {
+    return event.reminderPending && getEventReminderTime(event) <= now;
 }
 
 function buildEventNotice(event, title, timeZone) {

@@ -31,10 +31,15 @@ export const eventInputSchema = z
 /** `applyEventEdit` checks the order of the times, because an edit may hold only one of them. */
 export const eventEditSchema = z.object(eventFields).partial();
 
-export const eventQuerySchema = createPageQuerySchema(TIME_CURSOR_PATTERN).extend({
-    from: dateSchema.optional(),
-    to: dateSchema.optional(),
-});
+export const eventQuerySchema = createPageQuerySchema(TIME_CURSOR_PATTERN)
+    .extend({
+        from: dateSchema.optional(),
+        to: dateSchema.optional(),
+    })
+    .refine(({ from, to }) => !from || !to || from <= to, {
+        path: ['to'],
+        error: 'The last day is before the first day.',
+    });
 
 export const calendarQuerySchema = createDateRangeSchema(MAX_CALENDAR_DAY_COUNT);
 

@@ -1,1 +1,9 @@
-export const calendarSubject = {};
+import { sendEventReminders } from './eventCommands.js';
+import { defineCalendarModels } from './models.js';
+import { calendarRoutes, eventRoutes } from './routes.js';
+
+export const calendarSubject = {
+    defineModels: defineCalendarModels,
+    routes: [...eventRoutes, ...calendarRoutes],
+    sweeps: { sendEventReminders },
+};
