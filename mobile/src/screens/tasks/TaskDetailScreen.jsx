@@ -1,6 +1,5 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { TaskDetailPane } from '../../components/taskDetail/TaskDetailPane';
 
-export function TaskDetailScreen() {
-    return <Screen header={<Header title="Task" />} />;
+export function TaskDetailScreen({ navigation, route }) {
+    return <TaskDetailPane taskId={route.params.taskId} onClose={() => navigation.goBack()} />;
 }

@@ -1,0 +1,93 @@
+import { StatusBar } from 'expo-status-bar';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { getThumbnailUrl } from '../../api/attachments';
+import { colors, spacing } from '../../constants/theme';
+import { useImageSource } from '../../hooks/useImageSource';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useModalLayer } from '../../hooks/useModalLayer';
+import { useOpenAttachment } from '../../hooks/useOpenAttachment';
+import { isRetryableError } from '../../hooks/useTaskMutation';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { OfflineHint } from './OfflineHint';
+import { ZoomableImage } from './ZoomableImage';
+
+function ViewerContent({ attachment }) {
+    const isOnline = useIsOnline();
+    // The scaled copy loads faster than the original, and shows TIFF on every platform.
+    const { source, error, refetch } = useImageSource(getThumbnailUrl(attachment, 'large'));
+
+    if (source) {
+        return <ZoomableImage source={source} label={attachment.fileName} />;
+    }
+    return (
+        <View style={styles.placeholder}>
+            <OfflineHint action="see this image" color={colors.textInverse} />
+            {isOnline && !error && (
+                <ActivityIndicator aria-label="Loading the image" size="large" color={colors.textInverse} />
+            )}
+            {isOnline && error && (
+                <Text color={colors.textInverse} align="center">
+                    {error.message}
+                </Text>
+            )}
+            {isOnline && isRetryableError(error) && <Button variant="secondary" label="Retry" onPress={refetch} />}
+        </View>
+    );
+}
+
+/** Shows an image attachment full screen for as long as it is mounted. */
+export function ImageViewer({ attachment, onClose }) {
+    const { openFile, isOpening } = useOpenAttachment(attachment);
+    useModalLayer(onClose);
+
+    return (
+        <Portal>
+            <StatusBar style="light" />
+            <View
+                role="dialog"
+                aria-modal
+                aria-label={attachment.fileName}
+                onAccessibilityEscape={onClose}
+                style={styles.viewer}
+            >
+                <SafeAreaView style={styles.viewer}>
+                    <Row gap="md" style={styles.toolbar}>
+                        <IconButton variant="header" icon="x" label="Close" onPress={onClose} />
+                        <Text
+                            variant="bodyStrong"
+                            color={colors.textInverse}
+                            align="center"
+                            numberOfLines={1}
+                            ellipsizeMode="middle"
+                            style={styles.title}
+                        >
+                            {attachment.fileName}
+                        </Text>
+                        <IconButton
+                            variant="header"
+                            icon="download"
+                            label="Open the original"
+                            loading={isOpening}
+                            disabled={isOpening}
+                            onPress={openFile}
+                        />
+                    </Row>
+                    <ViewerContent attachment={attachment} />
+                </SafeAreaView>
+            </View>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    viewer: { flex: 1, backgroundColor: colors.viewer },
+    toolbar: { padding: spacing.lg },
+    title: { flex: 1 },
+    placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { isRetryableError } from '../../hooks/useTaskMutation';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+
+/** Shows a retryable error of `mutation`. Unless `onRetry` is given, Retry repeats the failed request. */
+export function RetryBanner({ mutation, onRetry = () => mutation.mutate(mutation.variables) }) {
+    const isOnline = useIsOnline();
+    if (!isRetryableError(mutation.error)) {
+        return null;
+    }
+    return (
+        <Banner
+            role="alert"
+            aria-live="polite"
+            tone="danger"
+            icon="alert-circle"
+            message={mutation.error.message}
+            style={styles.banner}
+        >
+            <Button
+                variant="text"
+                icon="refresh-cw"
+                label="Retry"
+                disabled={!isOnline}
+                onPress={onRetry}
+                style={styles.button}
+            />
+        </Banner>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: { gap: 0, paddingBottom: 0 },
+    button: { alignSelf: 'flex-end' },
+});

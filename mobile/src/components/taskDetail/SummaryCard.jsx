@@ -1,0 +1,157 @@
+import { checkRequestExtension } from '@countersign/domain/tasks/guards.js';
+import { millisecondsInDay } from 'date-fns/constants';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, layout, spacing } from '../../constants/theme';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useDetailPane } from '../../hooks/useDetailPane';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useNow } from '../../hooks/useNow';
+import { useCurrentUser } from '../../hooks/useSession';
+import { getPersonName } from '../../utils/chainFormat';
+import { Avatar } from '../Avatar';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { ListRow } from '../ListRow';
+import { Row } from '../Row';
+import { DeadlineBadge } from '../tasks/DeadlineBadge';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { TaskDescription } from './TaskDescription';
+
+const MAX_LISTED_ASSIGNEES = 2;
+
+function SummaryField({ label, value, color }) {
+    return (
+        <View accessible style={styles.field}>
+            <Text variant="caption">{label}</Text>
+            <Text variant="label" color={color}>
+                {value}
+            </Text>
+        </View>
+    );
+}
+
+function AssigneesField({ task }) {
+    const user = useCurrentUser();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const names = task.assigneeIds.map((userId) => getPersonName(task, userId, user));
+
+    if (names.length <= MAX_LISTED_ASSIGNEES) {
+        return <SummaryField label={names.length === 1 ? 'Assignee' : 'Assignees'} value={names.join(', ')} />;
+    }
+    return (
+        <>
+            <Touchable onPress={() => setIsSheetOpen(true)} style={[styles.field, styles.pressableField]}>
+                <SummaryField
+                    label="Assignees"
+                    value={`${names[0]} and ${names.length - 1} others`}
+                    color={colors.brand}
+                />
+            </Touchable>
+            <BottomSheet visible={isSheetOpen} title="Assignees" onClose={() => setIsSheetOpen(false)}>
+                {task.assignees.map(({ id, fullName }) => (
+                    <ListRow
+                        key={id}
+                        title={fullName}
+                        description={task.people[id].active ? undefined : 'Deactivated'}
+                        left={<Avatar name={fullName} size={36} />}
+                    />
+                ))}
+            </BottomSheet>
+        </>
+    );
+}
+
+/** Brings the menu's "Ask for more time" forward from a day before the deadline. */
+function ExtensionShortcut({ task, onPress }) {
+    const user = useCurrentUser();
+    const isOnline = useIsOnline();
+    const isDeadlineNear = new Date(task.deadline) - useNow() < millisecondsInDay;
+    if (!isDeadlineNear || task.status === 'submitted' || checkRequestExtension(task, user)) {
+        return null;
+    }
+    return (
+        <Button
+            variant="text"
+            icon="clock"
+            label="Ask for more time"
+            disabled={!isOnline}
+            onPress={onPress}
+            style={styles.shortcut}
+        />
+    );
+}
+
+export function SummaryCard({ task, onRequestExtension }) {
+    const user = useCurrentUser();
+    const isWide = useIsWide();
+    const { isBesideList } = useDetailPane();
+    const { formatDateTime, getZoneLabel } = useDateFormat();
+
+    const isSoleAssignee = task.assigneeIds.length === 1 && task.assigneeIds[0] === user.id;
+    const isSubmitted = task.status === 'submitted' || task.status === 'approved';
+    const zoneLabel = getZoneLabel(task.deadline);
+
+    const deadlineField = (
+        <SummaryField label={zoneLabel ? `Deadline, ${zoneLabel}` : 'Deadline'} value={formatDateTime(task.deadline)} />
+    );
+    const creatorField = <SummaryField label="From" value={getPersonName(task, task.createdBy, user)} />;
+    const submissionField = isSubmitted && (
+        <SummaryField label="Submitted on" value={formatDateTime(task.submittedAt)} />
+    );
+    const description = Boolean(task.description) && <TaskDescription text={task.description} />;
+
+    const wideFields = (
+        <Row wrap gap="md">
+            <AssigneesField task={task} />
+            {creatorField}
+            {submissionField}
+            {deadlineField}
+            <DeadlineBadge task={task} />
+        </Row>
+    );
+    const narrowFields = (
+        <>
+            <Row wrap>
+                {deadlineField}
+                {isSoleAssignee && creatorField}
+                <DeadlineBadge task={task} />
+            </Row>
+            {!isSoleAssignee && (
+                <Row wrap gap="md" align="flex-start">
+                    <AssigneesField task={task} />
+                    {creatorField}
+                    {submissionField}
+                </Row>
+            )}
+        </>
+    );
+
+    return (
+        <>
+            {isBesideList && description}
+            <Card role="group" aria-label="Summary" style={styles.card}>
+                {isWide ? wideFields : narrowFields}
+                <ExtensionShortcut task={task} onPress={onRequestExtension} />
+                {!isBesideList && description && (
+                    <>
+                        <Divider />
+                        {description}
+                    </>
+                )}
+            </Card>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingVertical: 14 },
+    field: { flexGrow: 1, flexShrink: 1 },
+    pressableField: { minHeight: layout.touchTarget, paddingTop: spacing.xs, marginVertical: -spacing.xs },
+    shortcut: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
+});

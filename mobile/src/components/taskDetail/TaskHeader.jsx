@@ -1,0 +1,42 @@
+import { useWindowDimensions } from 'react-native';
+
+import { PRIORITY_LABELS } from '../../constants/labels';
+import { useDetailPane } from '../../hooks/useDetailPane';
+import { Chip } from '../Chip';
+import { Header } from '../Header';
+import { Row } from '../Row';
+import { StatusChip } from '../StatusChip';
+
+const PRIORITY_CHIPS = { high: { tone: 'danger', icon: 'flag' }, low: { tone: 'muted', icon: 'arrow-down' } };
+// The window widths, at normal text size, from which the chips fit into the header's toolbar.
+const MIN_TOOLBAR_WIDTHS = { screen: 320, pane: 1100 };
+
+/** `task` is undefined while it loads and after it is gone. */
+export function TaskHeader({ task, menu }) {
+    const { isBesideList } = useDetailPane();
+    const { width, fontScale } = useWindowDimensions();
+    if (!task) {
+        return <Header title="Task" />;
+    }
+
+    const areChipsInToolbar = width / fontScale >= MIN_TOOLBAR_WIDTHS[isBesideList ? 'pane' : 'screen'];
+    const priorityChip = PRIORITY_CHIPS[task.priority];
+    const chips = (
+        <Row wrap role="group" aria-label="Status" aria-live="polite">
+            {priorityChip && <Chip label={PRIORITY_LABELS[task.priority]} {...priorityChip} />}
+            <StatusChip status={task.status} />
+        </Row>
+    );
+    const toolbarItems = (
+        <>
+            {areChipsInToolbar && chips}
+            {menu}
+        </>
+    );
+
+    return (
+        <Header title={task.title} titleBelow overlap right={toolbarItems}>
+            {!areChipsInToolbar && chips}
+        </Header>
+    );
+}
