@@ -1,10 +1,15 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('@countersign/mobile/createMetroConfig');
+const appConfig = require('./app.config.cjs');
 
-const { extra, version } = require('./app.config.cjs');
+const config = createMetroConfig(__dirname, appConfig);
 
-const config = getDefaultConfig(__dirname);
-
-// See mobile/metro.config.js.
-config.cacheVersion = JSON.stringify({ extra, version });
+// In production the app and the API share PUBLIC_URL, and calendar links rely on that. Here they have separate ports.
+config.server.enhanceMiddleware = (middleware) => (request, response, next) => {
+    if (request.url.startsWith('/api/')) {
+        response.writeHead(307, { Location: new URL(request.url, appConfig.extra.apiUrl).href }).end();
+    } else {
+        middleware(request, response, next);
+    }
+};
 
 module.exports = config;

@@ -1,5 +1,10 @@
+import { notificationSchema } from '@countersign/domain/notifications/schemas.js';
 import { apiClient } from '@countersign/mobile/src/api/client';
 import { subscribeToStreamEvents } from '@countersign/mobile/src/api/liveUpdates';
+
+function fetchNotification(notificationId) {
+    return apiClient.get(`/notifications/${notificationId}`, { schema: notificationSchema });
+}
 
 /**
  * A PushChannel fed by the server's event stream, so it delivers only while the app is open.
@@ -12,7 +17,7 @@ export function createLocalPushChannel(systemNotifications) {
 
     async function deliverNotification(notificationId) {
         // Push is best-effort, and a notification is deleted together with its task.
-        const notification = await apiClient.get(`/notifications/${notificationId}`).catch(() => null);
+        const notification = await fetchNotification(notificationId).catch(() => null);
         // Marking a notification read or unread emits the same event as creating it.
         if (!notification || notification.read || record.some(({ id }) => id === notificationId)) {
             return;

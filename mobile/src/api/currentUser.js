@@ -1,5 +1,5 @@
+import { currentUserResponseSchema } from '@countersign/domain/people/userSchemas.js';
 import { partialMatchKey, QueryObserver } from '@tanstack/react-query';
-import * as z from 'zod';
 
 import { apiClient } from './client';
 import { queryClient } from './queryClient';
@@ -9,15 +9,13 @@ import { useSessionStore } from './sessionStore';
 const BLOCKED_POLL_INTERVAL_MS = 30_000;
 const BLOCKED_STATUS_BY_HTTP_STATUS = { 403: 'deactivated', 404: 'notActivated' };
 
-const profileSchema = z.looseObject({ id: z.string(), role: z.string() });
-
 function getBlockedStatus(error) {
     return BLOCKED_STATUS_BY_HTTP_STATUS[error?.status];
 }
 
 const profileQueryOptions = {
     queryKey: queryKeys.me(),
-    queryFn: () => apiClient.get('/me', { schema: profileSchema }),
+    queryFn: () => apiClient.get('/me', { schema: currentUserResponseSchema }),
     // The splash screen and the sign-in form wait for this query, so it must fail instead of pausing while offline.
     networkMode: 'always',
     retry: false,

@@ -100,11 +100,6 @@ export async function setPassword({ email, code, password }) {
     await createSession(await exchangeCode({ email, code, password }));
 }
 
-/** Continues the current session with a new token pair, such as the one issued by a password change. */
-export async function replaceTokens({ accessToken, refreshToken }) {
-    await saveCredentials({ ...getCredentials(), accessToken, refreshToken });
-}
-
 /** Clears the tokens, the cache and the tick queue. Works offline. */
 export async function signOut() {
     const credentials = getCredentials();

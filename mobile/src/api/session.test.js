@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDeferred, createErrorResponse, stubApi, throwNetworkError } from '../../test/apiStub';
+import { createUser } from '../../test/users';
 import { apiClient } from './client';
 import { clearCredentials, getCredentials } from './credentials';
 import { reloadProfile } from './currentUser';
@@ -17,7 +18,7 @@ jest.useFakeTimers();
 
 const SAVE_DELAY_MS = 3_000;
 const LOGIN = { email: 'lena@university.example', password: 'correct horse' };
-const USER = { id: 'user-1', role: 'staff', fullName: 'Lena Fischer' };
+const USER = createUser({ authId: 'account-1', departmentName: 'Physics', createdAt: '2026-09-01T08:00:00.000Z' });
 const TASK_KEY = queryKeys.task('task-1');
 
 let stopSessionManager;

@@ -13,7 +13,8 @@ function handlePushMessage({ notification, isTapped }) {
     if (isTapped) {
         openNotification(notification);
     } else {
-        showToast(notification.title, { action: { label: 'Open', onPress: () => openNotification(notification) } });
+        const action = { label: 'Open', onPress: () => openNotification(notification) };
+        showToast(`${notification.title}\n${notification.body}`, { action });
     }
 }
 

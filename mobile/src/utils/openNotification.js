@@ -1,5 +1,5 @@
-import { apiClient } from '../api/client';
 import { invalidateAffectedQueries } from '../api/invalidation';
+import { markNotificationRead } from '../api/notifications';
 import { navigationRef } from '../navigation/navigationRef';
 
 function navigateToTarget({ type, targetId }) {
@@ -23,8 +23,7 @@ export function openNotification(notification) {
     }
 
     if (!notification.read) {
-        apiClient
-            .patch(`/notifications/${notification.id}`, { read: true })
+        markNotificationRead(notification.id)
             .then(() => invalidateAffectedQueries('notification'))
             // On failure the notification stays unread in the list, which needs no further message.
             .catch(() => {});
