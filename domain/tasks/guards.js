@@ -71,7 +71,7 @@ export function checkDelete(task, actor) {
 }
 
 export function checkDecide(task, actor, stage = getCurrentStage(task)) {
-    if (stage && stage.approverId !== actor.id) return TASK_REFUSALS.notCurrentApprover;
+    if (!canManage(actor) || (stage && stage.approverId !== actor.id)) return TASK_REFUSALS.notCurrentApprover;
     if (task.status !== 'submitted') return checkOpen(task) ?? TASK_REFUSALS.notSubmitted;
     if (!isPending(stage)) return TASK_REFUSALS.stageDecided;
     return stage.order === task.currentStage ? null : TASK_REFUSALS.notCurrentApprover;
@@ -88,7 +88,7 @@ export function checkAddAttachment(task, actor, kind) {
 
 export function checkComment(task) {
     const commentCount = task.activity.filter(({ action }) => action === 'commented').length;
-    return checkOpen(task) ?? (commentCount >= TASK_LIMITS.maxCommentCount ? TASK_REFUSALS.tooManyComments : null);
+    return commentCount >= TASK_LIMITS.maxCommentCount ? TASK_REFUSALS.tooManyComments : null;
 }
 
 export function checkRequestExtension(task, actor) {

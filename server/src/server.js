@@ -9,8 +9,12 @@ import { startListener } from './live/listener.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
-// Longer than a proxy's usual 60 s, so that the proxy never reuses a socket that the server is closing.
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const HTTP_OPTIONS = {
+    // Longer than a proxy's usual 60 s, so that the proxy never reuses a socket that the server is closing.
+    keepAliveTimeout: 75_000,
+    // Node's default of 5 minutes would cut a slow upload that still makes progress.
+    requestTimeout: 3_600_000,
+};
 
 async function listen(httpServer, { host, port }) {
     try {
@@ -37,7 +41,7 @@ async function drainConnections(httpServer, streamHub) {
 export async function startServer({ sweepIntervalMs, ...contextOptions }) {
     const context = await createContext(contextOptions);
     const listener = await startListener(context);
-    const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
+    const httpServer = http.createServer(HTTP_OPTIONS, createApp(context));
     const worker = await startWorker(context, { sweepIntervalMs });
     const url = await listen(httpServer, context.config);
     context.logger.info({ url }, 'Server started');

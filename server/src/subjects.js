@@ -14,7 +14,7 @@ import { usersSubject } from './users/subject.js';
  * - `createServices(context)`: properties to add to the context
  * - `routes`: see http/router.js
  * - `jobs`: `{ name: (context, payload) => {} }`, queued with `enqueueJob`
- * - `sweeps`: `{ name: (context) => {} }`, idempotent functions that run periodically
+ * - `sweeps`: `{ name: (context, { signal }) => {} }`, idempotent functions that run periodically
  *
  * `liveSubject` is first so that /events/stream is matched before /events/:id.
  */

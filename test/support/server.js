@@ -30,7 +30,7 @@ export async function startTestServer({ settings, config: configOverrides, ...se
             ...instance,
             apiUrl,
             api: createApiClient(apiUrl),
-            runSweep: (name) => SWEEPS[name](instance.context),
+            runSweep: (name) => SWEEPS[name](instance.context, new AbortController()),
         };
     }
 

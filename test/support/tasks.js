@@ -77,3 +77,18 @@ export async function createApprovedTask(organization, overrides) {
     const task = await approveStage(organization.manager, await createSubmittedTask(organization, overrides));
     return approveStage(organization.approver, task);
 }
+
+export async function listTaskIds(user, query) {
+    const { items } = await requireSuccess(user.api.get('/tasks', query));
+    return items.map(({ id }) => id);
+}
+
+/** The user's notifications about `task`, newest first. */
+export async function listNotices(user, task) {
+    const { items } = await requireSuccess(user.api.get('/notifications'));
+    return items.filter(({ targetId }) => targetId === task.id);
+}
+
+export async function listNoticeTitles(user, task) {
+    return (await listNotices(user, task)).map(({ title }) => title);
+}

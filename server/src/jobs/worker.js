@@ -14,7 +14,7 @@ export const SWEEPS = Object.assign({}, ...SUBJECTS.map((subject) => subject.swe
 async function repeatSweep(context, name, { intervalMs, signal }) {
     while (!signal.aborted) {
         try {
-            await SWEEPS[name](context);
+            await SWEEPS[name](context, { signal });
         } catch (error) {
             context.logger.error({ error: serializeError(error), name }, 'Sweep failed');
         }

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { CONNECT_TIMEOUT_MS } from '../db/database.js';
 import { serializeError } from '../http/logging.js';
-import { CHANNEL, DISCONNECT, EVERYONE_TOPIC, RESYNC } from './messages.js';
+import { CHANNEL } from './messages.js';
 
 const RECONNECT_DELAY_MS = 500;
 const PING_INTERVAL_MS = 15_000;
@@ -43,9 +43,7 @@ export async function startListener({ config, logger, streamHub }) {
         const client = createClient();
         try {
             await listen(client);
-            streamHub.dispatch({ name: RESYNC, topics: [EVERYONE_TOPIC] });
-            // A deactivation may be among the lost messages, so every stream must be authorized again.
-            streamHub.dispatch({ name: DISCONNECT, topics: [EVERYONE_TOPIC] });
+            await streamHub.resynchronize();
         } catch (error) {
             handleFailure(client, error);
         }

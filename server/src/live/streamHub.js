@@ -1,4 +1,4 @@
-import { DISCONNECT, EVERYONE_TOPIC } from './messages.js';
+import { DISCONNECT, EVERYONE_TOPIC, RESYNC } from './messages.js';
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
@@ -15,13 +15,15 @@ function writeFrame(response, frame) {
 /** The open event streams of this process, by topic. */
 export function createStreamHub() {
     const responsesByTopic = new Map();
+    const authorizersByResponse = new WeakMap();
     let isClosed = false;
 
     function getSubscribers(topics) {
         return new Set(topics.flatMap((topic) => [...(responsesByTopic.get(topic) ?? [])]));
     }
 
-    function subscribe(response, topics) {
+    /** `reauthorize` ends the response unless its user may still receive `topics`. */
+    function subscribe(response, { topics, reauthorize }) {
         if (isClosed || response.destroyed) {
             response.end();
             return;
@@ -29,6 +31,7 @@ export function createStreamHub() {
         for (const topic of topics) {
             responsesByTopic.set(topic, (responsesByTopic.get(topic) ?? new Set()).add(response));
         }
+        authorizersByResponse.set(response, reauthorize);
         response.on('close', () => topics.forEach((topic) => responsesByTopic.get(topic).delete(response)));
         writeFrame(response, ': connected\n\n');
     }
@@ -44,6 +47,14 @@ export function createStreamHub() {
         }
     }
 
+    /** For use after messages may have been lost, among which could be a deactivation. */
+    async function resynchronize() {
+        dispatch({ name: RESYNC, topics: [EVERYONE_TOPIC] });
+        for (const response of getSubscribers([EVERYONE_TOPIC])) {
+            await authorizersByResponse.get(response)();
+        }
+    }
+
     const heartbeatTimer = setInterval(() => {
         getSubscribers([EVERYONE_TOPIC]).forEach((response) => writeFrame(response, ': heartbeat\n\n'));
     }, HEARTBEAT_INTERVAL_MS).unref();
@@ -54,5 +65,5 @@ export function createStreamHub() {
         dispatch({ name: DISCONNECT, topics: [EVERYONE_TOPIC] });
     }
 
-    return { subscribe, dispatch, close };
+    return { subscribe, dispatch, resynchronize, close };
 }

@@ -10,14 +10,19 @@ const STREAM_HEADERS = {
 
 async function openStream(context, { actor, request, response }) {
     const topics = listSubscribedTopics(actor);
-    response.writeHead(200, STREAM_HEADERS);
-    context.streamHub.subscribe(response, topics);
 
-    // A disconnect message that arrived between authentication and subscription would have missed this stream.
-    const currentActor = await authenticateRequest(context, request);
-    if (!currentActor.active || listSubscribedTopics(currentActor).join() !== topics.join()) {
-        response.end();
+    async function reauthorize() {
+        // After any failure the client reconnects, and gets the reason as a status.
+        const currentActor = await authenticateRequest(context, request).catch(() => null);
+        if (!currentActor?.active || listSubscribedTopics(currentActor).join() !== topics.join()) {
+            response.end();
+        }
     }
+
+    response.writeHead(200, STREAM_HEADERS);
+    context.streamHub.subscribe(response, { topics, reauthorize });
+    // A disconnect message that arrived between authentication and subscription would have missed this stream.
+    await reauthorize();
 }
 
 export const liveSubject = {
