@@ -3,12 +3,15 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** An SMTP server on loopback that delivers nothing. `messages` holds each mail as mailparser parsed it. */
-export async function startSmtpSink({ port = 0, messages = [] } = {}) {
+export async function startSmtpSink({ port = 0, messages = [], rejectedAddresses = [] } = {}) {
     const smtpServer = new SMTPServer({
         // The certificate that ships with smtp-server has expired.
         disabledCommands: ['STARTTLS', 'AUTH'],
         disableReverseLookup: true,
         closeTimeout: 100,
+        onRcptTo({ address }, _connection, callback) {
+            callback(rejectedAddresses.includes(address) ? new Error(`No mailbox ${address}`) : null);
+        },
         onData(stream, _connection, callback) {
             simpleParser(stream).then((message) => {
                 messages.push(message);

@@ -6,7 +6,6 @@ import { createErrorHandler, refuseUnknownRoute } from './http/errors.js';
 import { createRequestLogger } from './http/logging.js';
 import { createRouter } from './http/router.js';
 import { createWebRouter } from './http/web.js';
-import { ROUTES } from './routes.js';
 
 function createSecurityHeaders({ publicUrl, sentryOrigin }) {
     return helmet({
@@ -23,7 +22,7 @@ function createSecurityHeaders({ publicUrl, sentryOrigin }) {
     });
 }
 
-export function createApp(context) {
+export function createApp(context, routes) {
     const { config, logger } = context;
     const app = express();
     app.set('trust proxy', config.trustProxy);
@@ -35,7 +34,7 @@ export function createApp(context) {
     if (config.corsOrigins.length > 0) {
         app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Content-Disposition', 'Retry-After'] }));
     }
-    app.use('/api', createRouter(context, ROUTES), refuseUnknownRoute);
+    app.use('/api', createRouter(context, routes), refuseUnknownRoute);
     app.use(createWebRouter(config.webDirectory), refuseUnknownRoute);
     app.use(createErrorHandler(logger));
     return app;

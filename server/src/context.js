@@ -1,5 +1,6 @@
 import { pino } from 'pino';
 import { createAccessTokens } from './auth/accessTokens.js';
+import { authenticateRequest } from './auth/authenticate.js';
 import { connectDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createStreamHub } from './live/streamHub.js';
@@ -23,6 +24,7 @@ export async function createContext({
         database,
         models: database.sequelize.models,
         accessTokens: createAccessTokens({ secret: config.jwtSecret, ttlSeconds: accessTokenTtlSeconds }),
+        authenticateRequest: (request) => authenticateRequest(context, request),
         streamHub: createStreamHub(),
     };
     for (const subject of SUBJECTS) {

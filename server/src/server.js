@@ -6,6 +6,7 @@ import { ConfigError } from './config.js';
 import { createContext } from './context.js';
 import { startWorker } from './jobs/worker.js';
 import { startListener } from './live/listener.js';
+import { ROUTES } from './routes.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
@@ -41,7 +42,7 @@ async function drainConnections(httpServer, streamHub) {
 export async function startServer({ sweepIntervalMs, ...contextOptions }) {
     const context = await createContext(contextOptions);
     const listener = await startListener(context);
-    const httpServer = http.createServer(HTTP_OPTIONS, createApp(context));
+    const httpServer = http.createServer(HTTP_OPTIONS, createApp(context, ROUTES));
     const worker = await startWorker(context, { sweepIntervalMs });
     const url = await listen(httpServer, context.config);
     context.logger.info({ url }, 'Server started');

@@ -29,10 +29,10 @@ export async function createUser({ context, apiUrl }, attributes = {}) {
  * Two new departments and seven users. `manager`, `staff` and `colleague` are in `department`;
  * `approver`, `deputy` (both managers) and `outsider` (staff) are in `otherDepartment`; `admin` is in none.
  */
-export async function createOrganization(server) {
-    const department = await createDepartment(server);
-    const otherDepartment = await createDepartment(server);
-    const createMember = (fullName, role, { id }) => createUser(server, { fullName, role, departmentId: id });
+export async function createOrganization(server, factory = { createDepartment, createUser }) {
+    const department = await factory.createDepartment(server);
+    const otherDepartment = await factory.createDepartment(server);
+    const createMember = (fullName, role, { id }) => factory.createUser(server, { fullName, role, departmentId: id });
     return {
         clock: server.clock,
         department,

@@ -40,8 +40,11 @@ export function createErrorHandler(logger) {
         }
         if (response.headersSent) {
             response.destroy();
-        } else {
-            response.status(domainError.status).type('json').json(domainError);
+            return;
         }
+        if (error.retryAfterSeconds) {
+            response.setHeader('Retry-After', error.retryAfterSeconds);
+        }
+        response.status(domainError.status).type('json').json(domainError);
     };
 }

@@ -3,7 +3,6 @@ import { assertAllowed, DomainError } from '@countersign/domain/errors.js';
 import { checkAccessLevel } from '@countersign/domain/roles.js';
 import { idSchema, parseInput } from '@countersign/domain/schemas.js';
 import express from 'express';
-import { authenticateRequest } from '../auth/authenticate.js';
 import { HTTP_REFUSALS } from './errors.js';
 
 const parseJsonBody = promisify(express.json({ limit: '256kb' }));
@@ -12,7 +11,7 @@ async function authorizeRequest(context, request, access = 'profile') {
     if (access === 'public') {
         return null;
     }
-    const actor = await authenticateRequest(context, request);
+    const actor = await context.authenticateRequest(request);
     assertAllowed(checkAccessLevel(actor, access));
     return actor;
 }

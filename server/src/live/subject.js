@@ -1,4 +1,3 @@
-import { authenticateRequest } from '../auth/authenticate.js';
 import { listSubscribedTopics } from './messages.js';
 
 const STREAM_HEADERS = {
@@ -13,7 +12,7 @@ async function openStream(context, { actor, request, response }) {
 
     async function reauthorize() {
         // After any failure the client reconnects, and gets the reason as a status.
-        const currentActor = await authenticateRequest(context, request).catch(() => null);
+        const currentActor = await context.authenticateRequest(request).catch(() => null);
         if (!currentActor?.active || listSubscribedTopics(currentActor).join() !== topics.join()) {
             response.end();
         }

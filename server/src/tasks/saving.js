@@ -19,7 +19,7 @@ export function buildTaskRecord(task) {
 }
 
 /** The message for everyone who sees any of `taskStates`, which are states of one task. */
-function buildTaskMessage(taskStates) {
+export function buildTaskMessage(taskStates) {
     const topics = taskStates
         .map(getAudience)
         .flatMap(({ userIds, departmentIds }) => [
