@@ -1,17 +1,8 @@
-import { ROLES } from '@countersign/domain/roles.js';
+import { userOptionSchema } from '@countersign/domain/people/userSchemas.js';
 import { createPageSchema } from '@countersign/domain/schemas.js';
-import { z } from 'zod';
 import { apiClient } from './client';
 
-const candidatePageSchema = createPageSchema(
-    z.object({
-        id: z.string(),
-        fullName: z.string(),
-        role: z.enum(ROLES),
-        departmentName: z.string().nullable(),
-        workload: z.int().optional(),
-    }),
-);
+const candidatePageSchema = createPageSchema(userOptionSchema);
 
 /** Lists the users whom the caller may choose for `purpose`, which is 'assignee' or 'approver'. */
 export function fetchCandidatePage({ purpose, q }, { cursor, signal }) {

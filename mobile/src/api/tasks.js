@@ -22,6 +22,11 @@ export function fetchTask(taskId, { signal } = {}) {
     return apiClient.get(`/tasks/${encodeURIComponent(taskId)}`, { schema: taskResponseSchema, signal });
 }
 
+/** Refetches the lists and counts on screen. */
+export function refetchTaskLists() {
+    return queryClient.invalidateQueries({ queryKey: queryKeys.tasks() });
+}
+
 /** Caches the `task` that a write returned, and refetches the queries that the write made stale. */
 export function cacheTask(task) {
     queryClient.setQueryData(queryKeys.task(task.id), task);

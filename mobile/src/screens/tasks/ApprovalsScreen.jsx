@@ -1,6 +1,69 @@
+import { useState } from 'react';
+import { refetchTaskLists } from '../../api/tasks';
+import { DecidedCard } from '../../components/approvals/DecidedCard';
+import { WaitingCard } from '../../components/approvals/WaitingCard';
 import { Header } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TaskSplitView } from '../../components/tasks/TaskSplitView';
+import { createOptions } from '../../constants/labels';
+import { useTaskList } from '../../hooks/useTaskList';
+import { useTaskSelection } from '../../hooks/useTaskSelection';
+
+const SCOPE_OPTIONS = createOptions({ approvals: 'Waiting', decided: 'Decided' });
+const SCOPE_VIEWS = {
+    approvals: {
+        eyebrow: 'Waiting for your decision',
+        RowCard: WaitingCard,
+        emptyState: {
+            icon: 'check-circle',
+            tone: 'success',
+            title: 'Nothing to approve',
+            hint: 'When a task reaches your stage, it appears here and you are notified.',
+        },
+    },
+    decided: {
+        eyebrow: 'Your latest decisions',
+        RowCard: DecidedCard,
+        emptyState: {
+            icon: 'archive',
+            title: 'No decisions yet',
+            hint: 'Tasks that you approve or reject are listed here.',
+        },
+    },
+};
+const DETAIL_PLACEHOLDER = {
+    icon: 'check-square',
+    title: 'Choose a task',
+    hint: 'Read its steps, files and earlier decisions here before you decide.',
+};
 
 export function ApprovalsScreen() {
-    return <Screen header={<Header variant="tab" title="Approvals" />} />;
+    const [scope, setScope] = useState('approvals');
+    const { selectedTaskId, openTask } = useTaskSelection();
+    const query = useTaskList({ scope });
+    const { eyebrow, RowCard, emptyState } = SCOPE_VIEWS[scope];
+
+    const header = (
+        <Header variant="tab" eyebrow={eyebrow} title="Approvals">
+            <SegmentedControl label="Which approvals" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+        </Header>
+    );
+
+    return (
+        <TaskSplitView placeholder={DETAIL_PLACEHOLDER}>
+            <Screen header={header}>
+                <PagedList
+                    key={scope}
+                    query={query}
+                    empty={emptyState}
+                    onRefresh={refetchTaskLists}
+                    renderItem={({ item }) => (
+                        <RowCard task={item} selected={item.id === selectedTaskId} onPress={() => openTask(item.id)} />
+                    )}
+                />
+            </Screen>
+        </TaskSplitView>
+    );
 }

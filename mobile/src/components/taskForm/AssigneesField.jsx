@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../Chip';
+import { Field } from '../Field';
+import { Row } from '../Row';
+import { PeoplePickerSheet } from '../tasks/PeoplePickerSheet';
+import { LockNote } from './LockNote';
+
+function AssigneeChip({ person, isFixed, onRemove }) {
+    if (isFixed) {
+        return <Chip tone="muted" icon="lock" label={person.fullName} style={styles.fixedChip} />;
+    }
+    const isDeactivated = person.active === false;
+    return (
+        <Chip
+            tone={isDeactivated ? 'warning' : 'info'}
+            label={isDeactivated ? `${person.fullName} (deactivated)` : person.fullName}
+            trailingIcon="x"
+            aria-label={`Remove ${person.fullName}`}
+            onPress={onRemove}
+        />
+    );
+}
+
+/** `people` maps ids to the people known to the form. `onPickPeople` adds those chosen in the picker to it. */
+export function AssigneesField({ control, people, lock, onPickPeople }) {
+    const { field, fieldState } = useController({ control, name: 'assigneeIds' });
+    const approverIds = useWatch({ control, name: 'approverIds' });
+    const [isPickerVisible, setIsPickerVisible] = useState(false);
+    const fixedIds = field.value.filter((id) => lock.fixedIds.includes(id));
+    const removableIds = field.value.filter((id) => !lock.fixedIds.includes(id));
+
+    function setRemovablePeople(selectedPeople) {
+        onPickPeople(selectedPeople);
+        field.onChange([...fixedIds, ...selectedPeople.map(({ id }) => id)]);
+    }
+
+    return (
+        <Field label="Assignees" error={fieldState.error?.message}>
+            <Row wrap style={styles.chips}>
+                {field.value.map((assigneeId) => (
+                    <AssigneeChip
+                        key={assigneeId}
+                        person={people[assigneeId]}
+                        isFixed={fixedIds.includes(assigneeId)}
+                        onRemove={() => field.onChange(field.value.filter((id) => id !== assigneeId))}
+                    />
+                ))}
+                {field.value.length < lock.maxCount && (
+                    <Chip icon="plus" label="Add" aria-label="Add assignees" onPress={() => setIsPickerVisible(true)} />
+                )}
+            </Row>
+            <LockNote reason={lock.reason} />
+            <PeoplePickerSheet
+                multiple
+                visible={isPickerVisible}
+                title="Choose assignees"
+                hint={approverIds.length > 0 && "People in the approval chain can't be assignees."}
+                purpose="assignee"
+                excludedIds={[...approverIds, ...fixedIds]}
+                selectedPeople={removableIds.map((id) => people[id])}
+                maxCount={lock.maxCount - fixedIds.length}
+                onChange={setRemovablePeople}
+                onClose={() => setIsPickerVisible(false)}
+            />
+        </Field>
+    );
+}
+
+const styles = StyleSheet.create({
+    // A chip's touch target already has 6 pt above and below the pill.
+    chips: { rowGap: 0, marginTop: -4 },
+    fixedChip: { marginVertical: 6, paddingVertical: 7 },
+});
