@@ -8,6 +8,13 @@ const COMPOUND_FILE_MIME_TYPE = 'application/x-cfb';
 const DIRECTORY_ENTRY = { size: 128, nameSizeOffset: 64, typeOffset: 66, maxNameSize: 64, streamType: 2 };
 const EXTENSION_BY_STREAM_NAME = { WordDocument: 'doc', Workbook: 'xls', Book: 'xls', 'PowerPoint Document': 'ppt' };
 const OPEN_XML_EXTENSION = /^(do[ct]|xl[st]|pp[ts]|pot)[xm]$/;
+const BITMAP_INFO_HEADER = { offset: 14, sizes: [12, 40, 52, 56, 64, 108, 124] };
+
+/** file-type takes any file that starts with "BM" for a bitmap. */
+function hasBitmapInfoHeader(bytes) {
+    const { offset, sizes } = BITMAP_INFO_HEADER;
+    return bytes.length >= offset + 4 && sizes.includes(bytes.readUInt32LE(offset));
+}
 
 function listStreamNames(bytes) {
     const { size, nameSizeOffset, typeOffset, maxNameSize, streamType } = DIRECTORY_ENTRY;
@@ -53,7 +60,11 @@ async function detectMimeType(filePath) {
 /** The entry of FILE_TYPES that the content at `filePath` matches, or null. */
 export async function detectFileType(filePath, fileName) {
     const mimeType = await detectMimeType(filePath);
-    return mimeType === COMPOUND_FILE_MIME_TYPE
-        ? detectCompoundFileType(filePath, fileName)
-        : findTypeByMimeType(mimeType);
+    if (mimeType === COMPOUND_FILE_MIME_TYPE) {
+        return detectCompoundFileType(filePath, fileName);
+    }
+    if (mimeType === 'image/bmp' && !hasBitmapInfoHeader(await readFile(filePath))) {
+        return null;
+    }
+    return findTypeByMimeType(mimeType);
 }
