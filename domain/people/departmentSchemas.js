@@ -1,10 +1,8 @@
 import * as z from 'zod';
-import { createPageQuerySchema, createTextSchema, idSchema } from '../schemas.js';
-import { collapseWhitespace, MAX_NAME_LENGTH, NAME_CURSOR_PATTERN } from './names.js';
+import { createPageQuerySchema, idSchema } from '../schemas.js';
+import { createNameSchema, NAME_CURSOR_PATTERN } from './names.js';
 
-export const departmentNameSchema = createTextSchema('The department name', { min: 1, max: MAX_NAME_LENGTH }).overwrite(
-    collapseWhitespace,
-);
+export const departmentNameSchema = createNameSchema('The department name');
 
 export const createDepartmentSchema = z.object({ name: departmentNameSchema, headUserId: idSchema.nullish() });
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ROLES } from '../roles.js';
 import { createPageQuerySchema, createTextSchema, idSchema } from '../schemas.js';
 import { emailSchema } from './authSchemas.js';
-import { collapseWhitespace, MAX_NAME_LENGTH, NAME_CURSOR_PATTERN } from './names.js';
+import { createNameSchema, NAME_CURSOR_PATTERN } from './names.js';
 
 export const REMINDER_LEAD_HOURS = [1, 3, 24];
 /** `incomplete` lacks a role or department; `invited` has both, and no password yet. */
@@ -11,9 +11,7 @@ export const INVITATION_STATES = ['queued', 'undeliverable', 'sent', 'expired'];
 
 const roleSchema = z.enum(ROLES, 'Choose staff, manager or administrator.');
 
-export const fullNameSchema = createTextSchema('The name', { min: 1, max: MAX_NAME_LENGTH }).overwrite(
-    collapseWhitespace,
-);
+export const fullNameSchema = createNameSchema('The name');
 
 export const inviteUserSchema = z.object({
     fullName: fullNameSchema,

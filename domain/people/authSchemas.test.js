@@ -1,0 +1,27 @@
+import { describe, expect, test } from 'vitest';
+import { emailSchema, newPasswordSchema } from './authSchemas.js';
+
+describe('newPasswordSchema', () => {
+    test.for([
+        [9, false],
+        [10, true],
+        [128, true],
+        [129, false],
+    ])('with %i characters, success is %s', ([length, isAccepted]) => {
+        expect(newPasswordSchema.safeParse('🔑'.repeat(length)).success).toBe(isAccepted);
+    });
+
+    test('keeps surrounding spaces', () => {
+        expect(newPasswordSchema.parse('  a password  ')).toBe('  a password  ');
+    });
+});
+
+describe('emailSchema', () => {
+    test.for(["sean.o'brien@cs.university.example", 'nora+exams@university.example'])('accepts %s', (email) => {
+        expect(emailSchema.parse(email)).toBe(email);
+    });
+
+    test.for(['nora', 'a@x.example, b@x.example', 'a@x.example\nBcc: b@x.example'])('refuses %j', (email) => {
+        expect(emailSchema.safeParse(email).success).toBe(false);
+    });
+});
