@@ -6,7 +6,7 @@ import { Text } from './Text';
 /** A tinted callout. `children`, such as buttons, go below the text. */
 export function Banner({ tone = 'info', icon, title, message, children, style, ...viewProps }) {
     const palette = tones[tone];
-    const toneStyle = { backgroundColor: palette.background, borderColor: palette.border };
+    const toneStyle = { backgroundColor: palette.tint, borderColor: palette.border };
     return (
         <View style={[styles.banner, toneStyle, style]} {...viewProps}>
             <View style={styles.row}>

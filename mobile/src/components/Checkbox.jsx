@@ -30,8 +30,12 @@ export function Checkbox({ label, description, value, onChange, left, right, dis
             onKeyDown={handleKeyDown}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
-            <View aria-hidden inert style={[styles.inertBox, disabled && !value && styles.disabled]}>
-                <ExpoCheckbox value={value} color={value ? colors.success : colors.control} style={styles.box} />
+            <View
+                aria-hidden
+                inert
+                style={[styles.box, value && styles.checkedBox, disabled && !value && styles.disabled]}
+            >
+                <ExpoCheckbox value={value} color={colors.transparent} style={styles.mark} />
             </View>
             {left}
             <View style={styles.labels}>
@@ -47,7 +51,18 @@ const styles = StyleSheet.create({
     row: { minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     pressed: { opacity: opacities.pressed },
     disabled: { opacity: opacities.disabled },
-    inertBox: { marginLeft: spacing.xs, pointerEvents: 'none' },
-    box: { width: 24, height: 24, borderRadius: 7, overflow: 'hidden' },
+    box: {
+        width: 24,
+        height: 24,
+        alignItems: 'center',
+        justifyContent: 'center',
+        marginLeft: spacing.xs,
+        borderRadius: 7,
+        borderWidth: 2,
+        borderColor: colors.control,
+        pointerEvents: 'none',
+    },
+    checkedBox: { borderColor: colors.success, backgroundColor: colors.success },
+    mark: { width: 16, height: 16, borderWidth: 0 },
     labels: { flex: 1 },
 });

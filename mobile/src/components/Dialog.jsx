@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { colors, layout, radii, spacing } from '../constants/theme';
 import { useModalLayer } from '../hooks/useModalLayer';
+import { ModalContent } from './ModalContent';
 import { Text } from './Text';
 
 function OpenDialog({ title, message, footer, onClose, children }) {
@@ -11,7 +12,7 @@ function OpenDialog({ title, message, footer, onClose, children }) {
             <KeyboardAvoidingView behavior="padding" style={styles.layer}>
                 <View style={styles.layer}>
                     <PaperDialog visible onDismiss={onClose} style={styles.dialog}>
-                        <View role="dialog" aria-modal aria-label={title} style={styles.body}>
+                        <ModalContent title={title} onClose={onClose} style={styles.body}>
                             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                                 <Text variant="subtitle" role="heading" aria-level={2}>
                                     {title}
@@ -20,7 +21,7 @@ function OpenDialog({ title, message, footer, onClose, children }) {
                                 {children}
                             </ScrollView>
                             {footer && <View style={styles.footer}>{footer}</View>}
-                        </View>
+                        </ModalContent>
                     </PaperDialog>
                 </View>
             </KeyboardAvoidingView>

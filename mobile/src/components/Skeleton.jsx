@@ -1,24 +1,32 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { colors, gradients, radii, spacing } from '../constants/theme';
 import { Card } from './Card';
 import { Row } from './Row';
 
-const SHIMMER_DURATION_MS = 1200;
+const SHIMMER_CONFIG = { toValue: 1, duration: 1200, isInteraction: false, useNativeDriver: Platform.OS !== 'web' };
 
 export function Skeleton({ width = '100%', height = 14, radius = radii.sm, style }) {
-    const offsetPercent = useSharedValue(-100);
-    const shimmerStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${offsetPercent.get()}%` }] }));
+    const [progress] = useState(() => new Animated.Value(0));
+    const [measuredWidth, setMeasuredWidth] = useState(0);
+    const translateX = progress.interpolate({ inputRange: [0, 1], outputRange: [-measuredWidth, measuredWidth] });
 
     useEffect(() => {
-        offsetPercent.set(withRepeat(withTiming(100, { duration: SHIMMER_DURATION_MS }), -1));
-    }, [offsetPercent]);
+        if (measuredWidth === 0) {
+            return undefined;
+        }
+        const animation = Animated.loop(Animated.timing(progress, SHIMMER_CONFIG));
+        animation.start();
+        return () => animation.stop();
+    }, [progress, measuredWidth]);
 
     return (
-        <View style={[styles.block, { width, height, borderRadius: radius }, style]}>
-            <Animated.View style={[StyleSheet.absoluteFill, shimmerStyle]}>
+        <View
+            onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
+            style={[styles.block, { width, height, borderRadius: radius }, style]}
+        >
+            <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>
                 <LinearGradient
                     colors={gradients.shimmer}
                     start={[0, 0]}

@@ -1,8 +1,7 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, fonts, layout, spacing, typography } from '../constants/theme';
-import { IsInSheetContext } from './BottomSheet';
+import { useSheetComponents } from '../hooks/useSheetComponents';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -15,9 +14,7 @@ import { InputFrame } from './InputFrame';
 export function TextField({ label, error, hint, icon, action, password, disabled, onBlur, style, ...inputProps }) {
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
-    // BottomSheetTextInput moves the sheet above the keyboard. It throws on blur in browsers.
-    const isInSheet = useContext(IsInSheetContext);
-    const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+    const { TextInput } = useSheetComponents();
 
     const passwordProps = { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false };
     const revealAction = {
@@ -41,7 +38,7 @@ export function TextField({ label, error, hint, icon, action, password, disabled
         <Field label={label} error={error} hint={hint} style={style}>
             <InputFrame focused={isFocused} invalid={Boolean(error)} disabled={disabled}>
                 {icon && <Icon name={icon} size={18} />}
-                <Input
+                <TextInput
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     editable={!disabled}

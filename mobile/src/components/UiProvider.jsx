@@ -2,13 +2,13 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, StyleSheet, View } from 'react-native';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { paperTheme } from '../constants/paperTheme';
 import { colors } from '../constants/theme';
 import { useHasOpenModal } from '../hooks/useModalLayer';
+import { prefetchAnimatedComponents } from './animated/useAnimatedComponents';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ConfirmationHost } from './feedback/ConfirmationHost';
 import { SuccessHost } from './feedback/SuccessHost';
@@ -55,25 +55,30 @@ export function UiProvider({ onError, children }) {
         }
     }, [isReady]);
 
+    useEffect(() => {
+        // A phone bundle already contains every chunk, so there is no download to defer.
+        if (Platform.OS !== 'web') {
+            prefetchAnimatedComponents();
+        }
+    }, []);
+
     if (!isReady) {
         return null;
     }
     return (
-        <GestureHandlerRootView style={styles.root}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                    <ErrorBoundary onError={onError}>
-                        {/* This host keeps dialogs and sheets inside the error boundary and below the toast. */}
-                        <Portal.Host>
-                            <ScreenLayer>{children}</ScreenLayer>
-                            <ConfirmationHost />
-                        </Portal.Host>
-                    </ErrorBoundary>
-                    <SuccessHost />
-                    <ToastHost />
-                </PaperProvider>
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                <ErrorBoundary onError={onError}>
+                    {/* This host keeps dialogs and sheets inside the error boundary and below the toast. */}
+                    <Portal.Host>
+                        <ScreenLayer>{children}</ScreenLayer>
+                        <ConfirmationHost />
+                    </Portal.Host>
+                </ErrorBoundary>
+                <SuccessHost />
+                <ToastHost />
+            </PaperProvider>
+        </SafeAreaProvider>
     );
 }
 

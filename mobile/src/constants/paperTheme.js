@@ -1,11 +1,11 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { colors, fonts, tones } from './theme';
 
 export const paperTheme = {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     fonts: configureFonts({ config: { fontWeight: 'normal', ...fonts.medium } }),
     colors: {
-        ...MD3LightTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.brand,
         onPrimary: colors.textInverse,
         primaryContainer: tones.info.background,
@@ -21,6 +21,6 @@ export const paperTheme = {
         outline: colors.control,
         error: colors.danger,
         backdrop: colors.backdrop,
-        elevation: { ...MD3LightTheme.colors.elevation, level3: colors.surface },
+        elevation: { ...DefaultTheme.colors.elevation, level3: colors.surface },
     },
 };

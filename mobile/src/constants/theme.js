@@ -38,17 +38,17 @@ export const gradients = {
     shimmer: [colors.line, colors.surfaceMuted, colors.line],
 };
 
-/** Each `text` has a contrast of at least 4.5:1 on its `background`. `dot` is for marks without text. */
+/** Each `text` has a contrast of at least 4.5:1 on its `background` and `tint`. `dot` is for marks without text. */
 export const tones = {
-    neutral: { background: '#E2E8F0', text: '#475569', dot: '#94A3B8', border: '#CBD5E1' },
-    info: { background: '#E3F2FD', text: '#0E509E', dot: '#357ABD', border: '#BFDBFE' },
-    warning: { background: '#FFE9CB', text: '#80490A', dot: '#F59E0B', border: '#FCD9A0' },
-    success: { background: '#C9F8C1', text: '#0A642E', dot: '#10B981', border: '#A7E8A0' },
-    danger: { background: '#FEE2E2', text: '#811616', dot: '#EF4444', border: '#FECACA' },
-    muted: { background: '#F1F5F9', text: '#475569', dot: '#CBD5E1', border: '#E2E8F0' },
-    overdue: { background: '#DC2626', text: '#FFFFFF', dot: '#DC2626', border: '#DC2626' },
-    event: { background: '#EDE9FE', text: '#5B21B6', dot: '#7C3AED', border: '#DDD6FE' },
-    selected: { background: '#0E509E', text: '#FFFFFF', dot: '#0E509E', border: '#0E509E' },
+    neutral: { background: '#E2E8F0', text: '#475569', dot: '#94A3B8', border: '#CBD5E1', tint: '#F1F5F9' },
+    info: { background: '#E3F2FD', text: '#0E509E', dot: '#357ABD', border: '#BFDBFE', tint: '#EFF6FF' },
+    warning: { background: '#FFE9CB', text: '#80490A', dot: '#F59E0B', border: '#FCD9A0', tint: '#FFF7EB' },
+    success: { background: '#C9F8C1', text: '#0A642E', dot: '#10B981', border: '#A7E8A0', tint: '#F0FDF4' },
+    danger: { background: '#FEE2E2', text: '#811616', dot: '#EF4444', border: '#FECACA', tint: '#FEF2F2' },
+    muted: { background: '#F1F5F9', text: '#475569', dot: '#CBD5E1', border: '#E2E8F0', tint: '#F1F5F9' },
+    overdue: { background: '#DC2626', text: '#FFFFFF', dot: '#DC2626', border: '#DC2626', tint: '#DC2626' },
+    event: { background: '#EDE9FE', text: '#5B21B6', dot: '#7C3AED', border: '#DDD6FE', tint: '#F5F3FF' },
+    selected: { background: '#0E509E', text: '#FFFFFF', dot: '#0E509E', border: '#0E509E', tint: '#0E509E' },
 };
 
 /** Maps a task status to a key of `tones`. */

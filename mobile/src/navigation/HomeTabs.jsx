@@ -1,6 +1,7 @@
 import { canManage } from '@countersign/domain/roles.js';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { prefetchAnimatedComponents } from '../components/animated/useAnimatedComponents';
 import { prefetchDatePicker } from '../components/datePicker/DatePicker';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useCurrentUser } from '../hooks/useSession';
@@ -25,6 +26,7 @@ function useChunkPrefetch() {
             return undefined;
         }
         const timer = setTimeout(() => {
+            prefetchAnimatedComponents();
             prefetchLazyScreens();
             prefetchDatePicker();
         }, PREFETCH_DELAY_MS);

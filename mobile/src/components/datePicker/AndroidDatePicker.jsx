@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 /** Android has no combined picker, so `mode` 'datetime' opens the date dialog and then the time dialog. */
 export function AndroidDatePicker({ mode, initialDate, minimumDate, maximumDate, timeZone, onConfirm, onClose }) {
     const openDialogs = useEffectEvent(() => {
-        const sharedOptions = { timeZoneName: timeZone, is24Hour: true, onDismiss: onClose };
+        const sharedOptions = { timeZoneName: timeZone, is24Hour: true, onDismiss: onClose, onError: onClose };
 
         function openTimeDialog(date) {
             DateTimePickerAndroid.open({

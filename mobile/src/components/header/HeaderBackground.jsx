@@ -7,9 +7,9 @@ export function HeaderBackground() {
     return (
         <LinearGradient
             colors={gradients.header}
-            locations={[0, 0.7, 1]}
-            start={[0, 0.75]}
-            end={[1, 0.25]}
+            locations={[0, 0.75, 1]}
+            start={[0, 1]}
+            end={[1, 0]}
             style={styles.gradient}
         >
             <View style={[styles.circle, styles.rightCircle]} />

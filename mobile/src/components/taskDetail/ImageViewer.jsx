@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -10,20 +10,24 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useModalLayer } from '../../hooks/useModalLayer';
 import { useOpenAttachment } from '../../hooks/useOpenAttachment';
 import { isRetryableError } from '../../hooks/useTaskMutation';
+import { useAnimatedComponents } from '../animated/useAnimatedComponents';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { OfflineHint } from './OfflineHint';
-import { ZoomableImage } from './ZoomableImage';
 
 function ViewerContent({ attachment }) {
     const isOnline = useIsOnline();
     // The scaled copy loads faster than the original, and shows TIFF on every platform.
     const { source, error, refetch } = useImageSource(getThumbnailUrl(attachment, 'large'));
+    const { ZoomableImage } = useAnimatedComponents();
 
-    if (source) {
+    if (source && ZoomableImage) {
         return <ZoomableImage source={source} label={attachment.fileName} />;
+    }
+    if (source) {
+        return <Image aria-label={attachment.fileName} source={source} resizeMode="contain" style={styles.viewer} />;
     }
     return (
         <View style={styles.placeholder}>

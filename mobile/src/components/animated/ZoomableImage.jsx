@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const MAX_SCALE = 5;
@@ -40,24 +40,26 @@ export function ZoomableImage({ source, label }) {
     });
 
     return (
-        <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
-            <View
-                collapsable={false}
-                onLayout={({ nativeEvent }) => frameSize.set(nativeEvent.layout)}
-                style={styles.frame}
-            >
-                <Animated.View style={[styles.content, zoomStyle]}>
-                    <Image
-                        accessible
-                        aria-label={label}
-                        source={source}
-                        resizeMode="contain"
-                        resizeMethod="scale"
-                        style={styles.content}
-                    />
-                </Animated.View>
-            </View>
-        </GestureDetector>
+        <GestureHandlerRootView>
+            <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
+                <View
+                    collapsable={false}
+                    onLayout={({ nativeEvent }) => frameSize.set(nativeEvent.layout)}
+                    style={styles.frame}
+                >
+                    <Animated.View style={[styles.content, zoomStyle]}>
+                        <Image
+                            accessible
+                            aria-label={label}
+                            source={source}
+                            resizeMode="contain"
+                            resizeMethod="scale"
+                            style={styles.content}
+                        />
+                    </Animated.View>
+                </View>
+            </GestureDetector>
+        </GestureHandlerRootView>
     );
 }
 
