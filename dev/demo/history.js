@@ -1,4 +1,5 @@
 // Generates six months of task scripts. Actions that fall after now are not run, which leaves recent tasks open.
+import { TREND_LENGTH } from '@countersign/domain/stats/constants.js';
 import { ABSENCE, DEACTIVATION, PEOPLE } from './people.js';
 import { createRandom } from './random.js';
 import {
@@ -12,20 +13,28 @@ import { HOURS_PER_DAY, HOURS_PER_WEEK } from './workingTime.js';
 
 const RANDOM_SEED = 7;
 const WEEK_COUNT = 26;
-// The ranking needs three tasks a person in its period, so these weeks have more tasks.
-const RECENT_WEEK_COUNT = 3;
-const WEEKLY_TASK_RANGES = { lena: [2, 5], maria: [1, 2], daniel: [1, 2], helen: [1, 2] };
+// The ranking needs three tasks a person in its period, so everyone has more tasks in these last weeks.
+const RANKED_WEEK_COUNT = 2;
+// Tasks a week for each demo login: `trend` in the weeks that the weekly chart shows, and `earlier` before them.
+const MANAGER_TASK_RANGES = { trend: [2, 4], earlier: [0, 2] };
+const LOGIN_TASK_RANGES = {
+    lena: { trend: [3, 6], earlier: [2, 4] },
+    maria: MANAGER_TASK_RANGES,
+    daniel: MANAGER_TASK_RANGES,
+    helen: MANAGER_TASK_RANGES,
+};
 const SECOND_APPROVERS = ['daniel', 'maria', 'helen', 'rahul'];
 
 function pickTaskCount(random, { username }, weeksAgo) {
-    const isRecent = weeksAgo <= RECENT_WEEK_COUNT;
+    const isRecent = weeksAgo <= TREND_LENGTH;
     if (isRecent && [DEACTIVATION.username, ABSENCE.username].includes(username)) {
         return 0;
     }
-    if (username in WEEKLY_TASK_RANGES) {
-        return random.pickInteger(...WEEKLY_TASK_RANGES[username]);
+    if (username in LOGIN_TASK_RANGES) {
+        const { trend, earlier } = LOGIN_TASK_RANGES[username];
+        return random.pickInteger(...(isRecent ? trend : earlier));
     }
-    return isRecent ? random.pickInteger(1, 3) : Number(random.pickBoolean(0.25));
+    return weeksAgo <= RANKED_WEEK_COUNT ? random.pickInteger(1, 3) : Number(random.pickBoolean(0.15));
 }
 
 /** Heads assign to their staff, one administrator to the heads, and the administrators to each other. */

@@ -1,7 +1,10 @@
+import { sendEventReminders } from '@countersign/server/src/calendar/eventCommands.js';
+import { sendDeadlineReminders } from '@countersign/server/src/notifications/deadlineReminders.js';
 import { IS_OPEN_SQL } from '@countersign/server/src/tasks/conditions.js';
 import { DEMO_LOGINS } from './logins.js';
 
 const UNREAD_COUNT = 3;
+const REMINDER_DAYS = [-5, -4, -3, -2, -1];
 
 // A notification is still news if its task is open and has not changed since.
 const MARK_READ_SQL = `
@@ -14,6 +17,20 @@ const MARK_READ_SQL = `
         WHERE u.email = ANY($emails))`;
 
 /** Leaves a few notifications unread for each demo login, and none for anyone else. */
-export async function markOldNotificationsRead({ database }) {
+async function markOldNotificationsRead({ database }) {
     await database.queryRows(MARK_READ_SQL, { emails: DEMO_LOGINS.map(({ email }) => email) });
+}
+
+async function sendReminders(context) {
+    await sendDeadlineReminders(context);
+    await sendEventReminders(context);
+}
+
+/** The reminders that are due at `now` are sent here too, or the starting server would send and mail them all. */
+export function scheduleNotifications({ context, workingTime, now }) {
+    const reminderTimes = [...REMINDER_DAYS.map((day) => workingTime.resolveDay(day)), now];
+    return [
+        ...reminderTimes.map((at) => ({ at, run: () => sendReminders(context) })),
+        { at: now, run: () => markOldNotificationsRead(context) },
+    ];
 }

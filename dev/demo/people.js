@@ -73,6 +73,6 @@ export const PEOPLE = DEPARTMENTS.flatMap((department) =>
 );
 
 // Hours and days are offsets from now; see workingTime.js.
-export const INVITATION = { username: 'noah', fullName: 'Noah Adeyemi', departmentName: 'Physics', hour: -3 };
+export const INVITATION = { username: 'noah', fullName: 'Noah Adeyemi', manager: 'maria', hour: -3 };
 export const DEACTIVATION = { username: 'victor', hour: -16 };
 export const ABSENCE = { username: 'ingrid', deputy: 'maria', hour: -18, fromDay: -3, toDay: 6 };
