@@ -1,0 +1,38 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../test/mockApi';
+import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+
+function submitPasswords(currentPassword, newPassword) {
+    fireEvent.changeText(screen.getByLabelText('Current password'), currentPassword);
+    fireEvent.changeText(screen.getByLabelText('New password'), newPassword);
+    fireEvent.press(screen.getByRole('button', { name: 'Save password' }));
+}
+
+test('sends both passwords untrimmed and goes back', async () => {
+    const { requests } = await renderScreen(ChangePasswordScreen, { api: { 'POST /me/password': '' } });
+
+    submitPasswords('old password', ' a new password ');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
+    expect(requests[0].body).toEqual({ currentPassword: 'old password', newPassword: ' a new password ' });
+});
+
+test('refuses a short password without a request', async () => {
+    const { requests } = await renderScreen(ChangePasswordScreen);
+
+    submitPasswords('old password', 'short');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 10 characters.');
+    expect(requests).toEqual([]);
+});
+
+test('keeps the new password when the current one is wrong', async () => {
+    const refusal = createErrorResponse(422, 'Refused.', { fields: { currentPassword: 'Wrong password.' } });
+    await renderScreen(ChangePasswordScreen, { api: { 'POST /me/password': refusal } });
+
+    submitPasswords('wrong password', 'a new password');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Wrong password.');
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('a new password');
+});
