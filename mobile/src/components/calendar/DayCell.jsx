@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colors, radii, statusTones } from '../../constants/theme';
+import { formatEntryCounts } from '../../utils/calendarFormat';
+import { triggerHaptic } from '../../utils/haptics';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { ToneDot } from './ToneDot';
+
+const MAX_DOT_COUNT = 4;
+const MAX_FONT_SCALE = 1.3;
+// ARIA does not allow aria-selected on a button, and React Native has no aria-pressed.
+const SELECTED_PROP = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
+
+/** One tone for each entry. If they do not all fit, one for each kind of entry, with events first. */
+function listDotTones(entries) {
+    const entryTones = [
+        ...entries.filter(({ event }) => event).map(() => 'event'),
+        ...entries.filter(({ task }) => task).map(({ task }) => statusTones[task.status]),
+    ];
+    return entries.length > MAX_DOT_COUNT ? [...new Set(entryTones)].slice(0, MAX_DOT_COUNT - 1) : entryTones;
+}
+
+function getNumberColor({ isSelected, isToday, isMuted }) {
+    if (isSelected) return colors.textInverse;
+    if (isToday) return colors.brand;
+    return isMuted ? colors.textMuted : colors.text;
+}
+
+export function DayCell({ day: { date, entries }, dateFormat, isSelected, isMuted, onPress }) {
+    const isToday = date === dateFormat.today;
+    // Zoned formatting is slow on Hermes, and every selection renders up to 42 cells.
+    const longDate = useMemo(() => dateFormat.formatLongDate(date), [dateFormat, date]);
+    const labels = [longDate, isToday && 'today', entries.length > 0 && formatEntryCounts(entries)];
+
+    function handlePress() {
+        triggerHaptic('selection');
+        onPress(date);
+    }
+
+    return (
+        <Touchable
+            aria-label={labels.filter(Boolean).join(', ')}
+            {...{ [SELECTED_PROP]: isSelected }}
+            onPress={handlePress}
+            style={styles.cell}
+        >
+            <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
+                <Text
+                    weight={isMuted ? 'regular' : 'semibold'}
+                    color={getNumberColor({ isSelected, isToday, isMuted })}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                >
+                    {Number(date.slice(-2))}
+                </Text>
+            </View>
+            <View style={styles.dots}>
+                {listDotTones(entries).map((tone, index) => (
+                    <ToneDot key={index} tone={tone} />
+                ))}
+                {entries.length > MAX_DOT_COUNT && <Icon name="plus" size={10} color={colors.text} />}
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    cell: { flex: 1, alignItems: 'center', paddingVertical: 2, borderRadius: radii.input },
+    number: {
+        width: 32,
+        height: 32,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        overflow: 'hidden',
+    },
+    today: { borderWidth: 1, borderColor: colors.primaryMuted, backgroundColor: colors.primaryTint },
+    selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+    dots: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 2 },
+});
