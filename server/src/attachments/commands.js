@@ -14,7 +14,8 @@ function findAttachment(task, attachmentId) {
     return task.attachments.find(({ id }) => id === attachmentId);
 }
 
-async function inspectFile(filePath, fileName) {
+/** Returns the `{ sizeBytes, mimeType }` of the file at `filePath`, or throws if either is not allowed. */
+export async function inspectFile(filePath, fileName) {
     const { size: sizeBytes } = await stat(filePath);
     assertAllowed(checkFileSize(sizeBytes));
     const fileType = await detectFileType(filePath, fileName);
