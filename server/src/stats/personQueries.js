@@ -6,8 +6,9 @@ import { APPROVER_FIGURES, CURRENT_FIGURES, PERSON_FIGURES } from '@countersign/
 import { buildTrend, getTrendRanges } from '@countersign/domain/stats/trend.js';
 import { buildJsonArraySql } from '../db/modelSql.js';
 import { markPrepared } from '../db/preparedStatements.js';
-import { buildAssignmentSource, buildIsVisibleSql, buildTaskSource } from '../tasks/scopes.js';
+import { buildAssignmentSource, buildIsVisibleSql } from '../tasks/scopes.js';
 import { queryTaskPage } from '../tasks/taskPages.js';
+import { IS_OPEN_OR_RECENT_ASSIGNMENT_SQL, JOIN_ASSIGNED_TASK_SQL } from './assignments.js';
 import {
     APPROVAL_WAITS_SQL,
     buildCountsSql,
@@ -19,6 +20,7 @@ import {
     WAIT_CONDITIONS,
     WAIT_DURATION_SQL,
 } from './figures.js';
+import { buildFilteredTaskSource } from './taskSource.js';
 
 function buildMedianSql(intervalSql) {
     return buildMillisecondsSql(`percentile_cont(0.5) WITHIN GROUP (ORDER BY ${intervalSql})`);
@@ -61,7 +63,8 @@ function buildPersonStatsSql(actor) {
             SELECT * FROM unnest($periodStarts::timestamptz[], $periodEnds::timestamptz[]) AS p(starts_at, ends_at)
         ), person_tasks AS MATERIALIZED (
             SELECT t.id, t.status, t.round, t.deadline, t.created_at, t.started_at, t.submitted_at, t.completed_at
-            FROM task_assignees a JOIN tasks t ON t.id = a.task_id WHERE a.user_id = $userId
+            FROM task_assignees a ${JOIN_ASSIGNED_TASK_SQL}
+            WHERE a.user_id = $userId AND ${IS_OPEN_OR_RECENT_ASSIGNMENT_SQL}
         ), person_waits AS MATERIALIZED (
             SELECT w.* ${buildPersonWaitsSql(actor)}
             AND (${WAIT_CONDITIONS.awaitingDecision} OR ${buildWaitPeriodSql()})
@@ -119,15 +122,14 @@ export async function getPersonStats({ config, database, getNow }, { actor, pers
 }
 
 function buildApproverListSource(actor, { figure, from }) {
-    return buildTaskSource(`t.id IN (
+    return buildFilteredTaskSource(`t.id = ANY(ARRAY(
         SELECT w.task_id ${buildPersonWaitsSql(actor)}
-        AND ${WAIT_CONDITIONS[figure]} AND ${from ? buildWaitPeriodSql() : 'true'})`);
+        AND ${WAIT_CONDITIONS[figure]} AND ${from ? buildWaitPeriodSql() : 'true'}))`);
 }
 
 function buildAssigneeListSource({ figure, from }) {
-    return buildAssignmentSource(
-        `a.user_id = $userId AND ${TASK_CONDITIONS[figure]} AND ${from ? buildTaskPeriodSql() : 'true'}`,
-    );
+    const where = `a.user_id = $userId AND ${TASK_CONDITIONS[figure]} AND ${from ? buildTaskPeriodSql() : 'true'}`;
+    return { ...buildAssignmentSource(where), from: `task_assignees a ${JOIN_ASSIGNED_TASK_SQL}` };
 }
 
 export function listPersonTasks(context, { actor, person, query }) {

@@ -5,6 +5,7 @@ import { comparePeople } from '@countersign/domain/stats/formulas.js';
 import { buildJsonArraySql } from '../db/modelSql.js';
 import { buildAssignmentSource } from '../tasks/scopes.js';
 import { queryTaskPage } from '../tasks/taskPages.js';
+import { IS_OPEN_ASSIGNMENT_SQL, JOIN_ASSIGNED_TASK_SQL } from './assignments.js';
 import {
     buildCountsSql,
     buildJoinedCountsSql,
@@ -12,9 +13,6 @@ import {
     NEXT_DEADLINE_SQL,
     TASK_CONDITIONS,
 } from './figures.js';
-
-// Open tasks sort before this key and closed tasks after it, so the index skips each member's history.
-const IS_OPEN_ASSIGNMENT_SQL = 'a.sort_key < 50000000000000';
 
 function buildIsMemberSql(department) {
     return department ? 'u.department_id = $departmentId' : 'true';
@@ -38,7 +36,7 @@ function buildTeamStatsSql(department) {
     return `
         WITH member_tasks AS (
             SELECT a.user_id, t.id, t.status, t.deadline
-            FROM (${buildOpenAssignmentsSql(department)}) a JOIN tasks t ON t.id = a.task_id
+            FROM (${buildOpenAssignmentsSql(department)}) a ${JOIN_ASSIGNED_TASK_SQL}
         )
         SELECT ${buildJsonArraySql(membersSql)} AS members,
             (SELECT to_json(counts) FROM (
