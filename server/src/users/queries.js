@@ -11,7 +11,7 @@ import { IS_OPEN_SQL, IS_WORKLOAD_SQL } from '../tasks/conditions.js';
 
 const USERS_SQL = 'users u LEFT JOIN accounts a ON a.id = u.auth_id LEFT JOIN departments d ON d.id = u.department_id';
 /** The SQL counterpart of `hasProfile`. */
-const HAS_PROFILE_SQL = `(u.role IS NOT NULL AND (u.role = 'admin' OR u.department_id IS NOT NULL))`;
+export const HAS_PROFILE_SQL = `(u.role IS NOT NULL AND (u.role = 'admin' OR u.department_id IS NOT NULL))`;
 
 const STATUS_SQL = `
     CASE

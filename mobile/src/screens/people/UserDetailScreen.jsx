@@ -1,6 +1,6 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { UserDetailPane } from '../../components/people/UserDetailPane';
 
-export function UserDetailScreen() {
-    return <Screen header={<Header title="User" />} />;
+export function UserDetailScreen({ route }) {
+    const { userId } = route.params;
+    return <UserDetailPane key={userId} userId={userId} />;
 }
