@@ -11,7 +11,8 @@ import {
 } from './taskCatalogs.js';
 import { HOURS_PER_DAY, HOURS_PER_WEEK } from './workingTime.js';
 
-const RANDOM_SEED = 7;
+// With this seed, each demo login has an approved task in every week of the trend. seed.test.js checks that.
+const RANDOM_SEED = 67;
 const WEEK_COUNT = 26;
 // The ranking needs three tasks a person in its period, so everyone has more tasks in these last weeks.
 const RANKED_WEEK_COUNT = 2;

@@ -37,7 +37,7 @@ export async function createOrganization(server, factory = { createDepartment, c
         clock: server.clock,
         department,
         otherDepartment,
-        admin: await createUser(server, { fullName: 'Helen Brandt', role: 'admin' }),
+        admin: await factory.createUser(server, { fullName: 'Helen Brandt', role: 'admin' }),
         manager: await createMember('Maria Costa', 'manager', department),
         staff: await createMember('Lena Fischer', 'staff', department),
         colleague: await createMember('Tom Becker', 'staff', department),
