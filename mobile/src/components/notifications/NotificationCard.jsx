@@ -6,6 +6,8 @@ import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+// A notification's body is the title of its task or event, this separator, and the detail.
+const SEPARATOR = ' · ';
 const TILE_PROPS_BY_TYPE = {
     task_assigned: { icon: 'clipboard', tone: 'info' },
     deadline_soon: { icon: 'clock', tone: 'danger' },
@@ -16,6 +18,7 @@ const TILE_PROPS_BY_TYPE = {
 
 export function NotificationCard({ notification, timeLabel, onOpen, onMarkRead, canMarkRead }) {
     const { type, title, body, read } = notification;
+    const [subject, ...detailParts] = body.split(SEPARATOR);
     return (
         <Card style={[styles.card, !read && styles.unreadCard]}>
             <Touchable
@@ -28,11 +31,19 @@ export function NotificationCard({ notification, timeLabel, onOpen, onMarkRead, 
                     {!read && <View style={styles.unreadDot} />}
                 </View>
                 <View style={styles.labels}>
-                    <Text weight={read ? 'medium' : 'bold'}>{title}</Text>
-                    <Text variant="label" weight="regular" color={colors.textSecondary} numberOfLines={4}>
-                        {body}
+                    <Text variant="caption">
+                        <Text variant="captionStrong" color={read ? colors.textSecondary : colors.brand}>
+                            {title}
+                        </Text>
+                        {SEPARATOR}
+                        {timeLabel}
                     </Text>
-                    <Text variant="caption">{timeLabel}</Text>
+                    <Text weight={read ? 'medium' : 'bold'} numberOfLines={2}>
+                        {subject}
+                    </Text>
+                    <Text variant="label" weight="regular" color={colors.textSecondary} numberOfLines={3}>
+                        {detailParts.join(SEPARATOR)}
+                    </Text>
                 </View>
             </Touchable>
             {!read && (
@@ -54,7 +65,7 @@ const styles = StyleSheet.create({
     unreadCard: { borderColor: tones.info.border },
     content: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: 14 },
     unreadContent: { paddingRight: 48 },
-    labels: { flex: 1, gap: 2 },
+    labels: { flex: 1 },
     markReadButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
     unreadDot: {
         position: 'absolute',

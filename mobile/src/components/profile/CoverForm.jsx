@@ -18,7 +18,7 @@ import { FormField } from '../FormField';
 import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
 import { SectionCard } from '../SectionCard';
-import { Text } from '../Text';
+import { OfflineHint } from '../taskDetail/OfflineHint';
 import { CoverRulesCard } from './CoverRulesCard';
 import { DeputyField } from './DeputyField';
 
@@ -68,11 +68,7 @@ export function CoverForm({ header, cover, onClose }) {
 
     const footer = (
         <>
-            {!isOnline && (
-                <Text variant="caption" align="center">
-                    You can save when you are back online.
-                </Text>
-            )}
+            <OfflineHint action="save your cover" />
             <ButtonRow>
                 {cover && <Button variant="secondary" label="Cancel" onPress={onClose} />}
                 <Button

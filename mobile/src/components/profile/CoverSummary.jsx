@@ -15,6 +15,7 @@ import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
+import { OfflineHint } from '../taskDetail/OfflineHint';
 import { Text } from '../Text';
 import { CoverRulesCard } from './CoverRulesCard';
 
@@ -48,11 +49,7 @@ export function CoverSummary({ header, cover, onEdit }) {
 
     const footer = (
         <>
-            {!isOnline && (
-                <Text variant="caption" align="center">
-                    You can change your cover when you are back online.
-                </Text>
-            )}
+            <OfflineHint action="change your cover" />
             <ButtonRow>
                 <Button
                     variant="danger"

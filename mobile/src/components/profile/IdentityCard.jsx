@@ -26,6 +26,7 @@ export function IdentityCard({ user }) {
                     <Text variant="caption">Role</Text>
                     <Text variant="bodyStrong">{ROLE_LABELS[user.role]}</Text>
                 </View>
+                <Divider vertical />
                 <View style={styles.fill}>
                     <Text variant="caption">Department</Text>
                     <Text variant="bodyStrong">{user.departmentName ?? 'No department'}</Text>
@@ -37,5 +38,5 @@ export function IdentityCard({ user }) {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    role: { minWidth: 60 },
+    role: { minWidth: '30%' },
 });

@@ -10,7 +10,7 @@ import { ChipGroup } from '../ChipGroup';
 import { Divider } from '../Divider';
 import { SectionCard } from '../SectionCard';
 import { SwitchRow } from '../SwitchRow';
-import { Text } from '../Text';
+import { OfflineHint } from '../taskDetail/OfflineHint';
 
 const LEAD_TIME_OPTIONS = REMINDER_LEAD_HOURS.map((hours) => ({ value: hours, label: formatCount(hours, 'hour') }));
 
@@ -54,7 +54,7 @@ export function NotificationSettingsCard() {
                 onChange={setLeadHours}
                 disabled={!isOnline}
             />
-            {!isOnline && <Text variant="caption">You can change these when you are back online.</Text>}
+            <OfflineHint action="change these settings" />
         </SectionCard>
     );
 }

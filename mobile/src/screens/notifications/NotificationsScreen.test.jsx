@@ -10,7 +10,7 @@ function buildNotification(overrides) {
         type: 'task_assigned',
         targetId: 'target',
         title: 'New task for you',
-        body: 'Spring exam timetable',
+        body: 'Spring exam timetable · From Maria Costa.',
         read: false,
         createdAt: '2020-03-05T10:00:00.000Z',
         ...overrides,

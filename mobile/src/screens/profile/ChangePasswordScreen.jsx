@@ -9,7 +9,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionCard } from '../../components/SectionCard';
-import { Text } from '../../components/Text';
+import { OfflineHint } from '../../components/taskDetail/OfflineHint';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showSuccess } from '../../utils/feedback';
@@ -37,11 +37,7 @@ export function ChangePasswordScreen({ navigation }) {
 
     const footer = (
         <>
-            {!isOnline && (
-                <Text variant="caption" align="center">
-                    You can save when you are back online.
-                </Text>
-            )}
+            <OfflineHint action="change your password" />
             <Button label="Save password" loading={formState.isSubmitting} disabled={!isOnline} onPress={submitForm} />
         </>
     );
