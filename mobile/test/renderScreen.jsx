@@ -1,5 +1,4 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, renderAsync } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
@@ -11,9 +10,9 @@ import { linking } from '../src/navigation/linking';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { useFeedbackStore } from '../src/utils/feedback';
 import { mockApi } from './mockApi';
+import { TestStack } from './TestStack';
 import { staffUser } from './users';
 
-const Stack = createStackNavigator();
 const TESTED_ROUTE = 'ScreenUnderTest';
 const APP_ROUTES = Object.keys({ ...linking.config.screens, ...linking.config.screens.Home.screens });
 const DEFAULT_RESPONSES = {
@@ -79,12 +78,12 @@ export function renderScreen(component, { params, ...options } = {}) {
     const initialState = { routes: [{ name: 'Home' }, { name: TESTED_ROUTE, params }] };
     return renderWithProviders(
         <NavigationContainer ref={navigationRef} initialState={initialState}>
-            <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-                <Stack.Screen name={TESTED_ROUTE} component={component} />
+            <TestStack.Navigator>
+                <TestStack.Screen name={TESTED_ROUTE} component={component} />
                 {APP_ROUTES.map((name) => (
-                    <Stack.Screen key={name} name={name} component={EmptyScreen} />
+                    <TestStack.Screen key={name} name={name} component={EmptyScreen} />
                 ))}
-            </Stack.Navigator>
+            </TestStack.Navigator>
         </NavigationContainer>,
         options,
     );

@@ -51,3 +51,4 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
         default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
     };
 });
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));

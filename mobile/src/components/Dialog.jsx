@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { colors, layout, radii, spacing } from '../constants/theme';
 import { useModalLayer } from '../hooks/useModalLayer';
+import { FormScrollView } from './FormScrollView';
 import { ModalContent } from './ModalContent';
 import { Text } from './Text';
 
@@ -13,13 +14,13 @@ function OpenDialog({ title, message, footer, onClose, children }) {
                 <View style={styles.layer}>
                     <PaperDialog visible onDismiss={onClose} style={styles.dialog}>
                         <ModalContent title={title} onClose={onClose} style={styles.body}>
-                            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                            <FormScrollView contentContainerStyle={styles.content}>
                                 <Text variant="subtitle" role="heading" aria-level={2}>
                                     {title}
                                 </Text>
                                 {Boolean(message) && <Text color={colors.textSecondary}>{message}</Text>}
                                 {children}
-                            </ScrollView>
+                            </FormScrollView>
                             {footer && <View style={styles.footer}>{footer}</View>}
                         </ModalContent>
                     </PaperDialog>

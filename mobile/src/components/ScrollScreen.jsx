@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout, spacing } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useDetailPane } from '../hooks/useDetailPane';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { FAB_SIZE } from './Fab';
+import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 
 /** A Screen whose children scroll in a centred column: of form width, or of grid width if `wide`. */
@@ -19,14 +20,13 @@ export function ScrollScreen({ header, footer, fab, wide = false, onRefresh, chi
 
     return (
         <Screen header={header} footer={footer}>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
+            <FormScrollView
                 refreshControl={refreshControl}
                 contentContainerStyle={[styles.column, columnStyle]}
                 {...scrollViewProps}
             >
                 {children}
-            </ScrollView>
+            </FormScrollView>
             {fab}
         </Screen>
     );

@@ -14,7 +14,7 @@ export const paperTheme = {
         surface: colors.surface,
         surfaceVariant: colors.surfaceMuted,
         onSurface: colors.text,
-        onSurfaceVariant: colors.textSecondary,
+        onSurfaceVariant: colors.text,
         inverseSurface: colors.text,
         inverseOnSurface: colors.textInverse,
         inversePrimary: colors.primaryMuted,

@@ -35,6 +35,7 @@ export const gradients = {
     header: [colors.primaryDark, colors.primary, colors.primaryLight],
     primary: [colors.primary, colors.brand],
     logo: [colors.primaryLight, colors.brand],
+    tabBarFade: ['rgba(248, 250, 252, 0)', colors.page, colors.page],
     shimmer: [colors.line, colors.surfaceMuted, colors.line],
 };
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 import { useHardwareBack } from './useHardwareBack';
@@ -42,7 +42,8 @@ export function useModalLayer(onClose) {
     const modalId = useId();
     const isTopmost = useModalStore((state) => state.modalIds.at(-1) === modalId);
 
-    useEffect(() => {
+    // A layout effect, so that the dismissal precedes the autoFocus of a field in the modal.
+    useLayoutEffect(() => {
         Keyboard.dismiss();
         useModalStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
         return () => useModalStore.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));

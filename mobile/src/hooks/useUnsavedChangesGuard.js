@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { confirmAction } from '../utils/feedback';
 
-const DISCARD_CONFIRMATION = {
+export const DISCARD_CONFIRMATION = {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',
     confirmLabel: 'Discard',

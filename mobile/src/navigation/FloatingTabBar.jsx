@@ -61,7 +61,7 @@ function ApprovalsTab({ name, isSelected, onPress }) {
 
 /** SplitView narrows or hides the bar through the screen's `tabBarStyle` option. */
 export function FloatingTabBar({ state, descriptors, navigation }) {
-    const bottom = useTabBarOffset();
+    const paddingBottom = useTabBarOffset();
     const selectedRoute = state.routes[state.index];
     const { tabBarStyle } = descriptors[selectedRoute.key].options;
 
@@ -74,7 +74,11 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
     }
 
     return (
-        <View style={[styles.container, { bottom }, tabBarStyle]}>
+        <View style={[styles.container, { paddingBottom }, tabBarStyle]}>
+            <LinearGradient
+                colors={gradients.tabBarFade}
+                style={[styles.fade, { height: paddingBottom + layout.tabBarHeight }]}
+            />
             <View role="tablist" aria-label="Main" style={styles.tabs}>
                 <View style={styles.pill} />
                 {state.routes.map((route) => {
@@ -97,11 +101,13 @@ const styles = StyleSheet.create({
     container: {
         position: 'absolute',
         left: 0,
+        bottom: 0,
         width: '100%',
         alignItems: 'center',
         paddingHorizontal: spacing.lg,
         pointerEvents: 'box-none',
     },
+    fade: { position: 'absolute', left: 0, right: 1, bottom: 0, pointerEvents: 'none' },
     tabs: {
         width: '100%',
         maxWidth: layout.tabBarWidth,

@@ -9,6 +9,7 @@ import { ApprovalsScreen } from '../screens/tasks/ApprovalsScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { createLazyScreen, prefetchLazyScreens } from './createLazyScreen';
 import { FloatingTabBar } from './FloatingTabBar';
+import { RouteLayout } from './RouteLayout';
 
 // Leaves the network to the first screen's own requests. Safari has no requestIdleCallback.
 const PREFETCH_DELAY_MS = 1000;
@@ -41,6 +42,7 @@ export function HomeTabs() {
     return (
         <Tab.Navigator
             tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
+            screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
             screenOptions={{ headerShown: false }}
         >
             <Tab.Screen name="Tasks" component={TasksScreen} />

@@ -1,5 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 const DATE_ONLY_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
@@ -15,12 +15,17 @@ export function createZonedDate(value, timeZone) {
     return new TZDate(new Date(value).getTime(), timeZone);
 }
 
+// differenceInCalendarDays makes dozens of offset lookups, which are slow through the Intl polyfill on phones.
+function getDayNumber(date) {
+    return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / millisecondsInDay;
+}
+
 /** Builds the formatters for `timeZone`. Relative words and the omission of the year depend on `now`. */
 export function createDateFormat(timeZone, now) {
     const zonedNow = createZonedDate(now, timeZone);
 
     const formatPattern = (value, pattern) => format(createZonedDate(value, timeZone), pattern);
-    const getDayOffset = (value) => differenceInCalendarDays(createZonedDate(value, timeZone), zonedNow);
+    const getDayOffset = (value) => getDayNumber(createZonedDate(value, timeZone)) - getDayNumber(zonedNow);
     const getRelativeDay = (value) => RELATIVE_DAY_LABELS[getDayOffset(value)];
 
     function formatWithOptionalYear(value, pattern) {

@@ -1,11 +1,12 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en');
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
 /** 12345 → "12,345" */
 export function formatNumber(value) {
-    return value.toLocaleString('en');
+    return NUMBER_FORMAT.format(value);
 }
 
 /** (1, 'step') → "1 step"; (2, 'person', 'people') → "2 people" */

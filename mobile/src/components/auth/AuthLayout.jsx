@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_NAME } from '../../constants/labels';
 import { colors, layout, spacing } from '../../constants/theme';
 import { Card } from '../Card';
+import { FormScrollView } from '../FormScrollView';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { CampusSkyline } from './CampusSkyline';
@@ -13,11 +14,7 @@ export function AuthLayout({ title, message, extras, children }) {
     const insets = useSafeAreaInsets();
     return (
         <Screen>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={{ marginTop: insets.top }}
-                contentContainerStyle={styles.page}
-            >
+            <FormScrollView style={{ marginTop: insets.top }} contentContainerStyle={styles.page}>
                 <View style={styles.column}>
                     <View style={styles.brand}>
                         <Logo />
@@ -40,7 +37,7 @@ export function AuthLayout({ title, message, extras, children }) {
                     {extras}
                 </View>
                 <CampusSkyline />
-            </ScrollView>
+            </FormScrollView>
         </Screen>
     );
 }

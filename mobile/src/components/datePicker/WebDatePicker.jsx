@@ -10,6 +10,7 @@ import { Dialog } from '../Dialog';
 import { Row } from '../Row';
 import { SelectField } from '../SelectField';
 
+const YEAR_RANGE = 5;
 const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
 
@@ -39,24 +40,8 @@ export function WebDatePicker({ title, mode, initialDate, minimumDate, maximumDa
         onConfirm(new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hour, minute, timeZone));
     }
 
-    const buttons = (
-        <ButtonRow>
-            <Button variant="secondary" label="Cancel" onPress={onClose} />
-            <Button label="Done" onPress={confirmSelection} />
-        </ButtonRow>
-    );
-    return (
-        <Dialog visible title={title} footer={buttons} onClose={onClose}>
-            <View style={styles.calendar}>
-                <Calendar
-                    locale={LOCALE}
-                    mode="single"
-                    startWeekOnMonday
-                    date={day}
-                    validRange={validRange}
-                    onChange={({ date }) => setDay(date)}
-                />
-            </View>
+    const footer = (
+        <>
             {mode === 'datetime' && (
                 <Row>
                     <SelectField
@@ -75,11 +60,32 @@ export function WebDatePicker({ title, mode, initialDate, minimumDate, maximumDa
                     />
                 </Row>
             )}
+            <ButtonRow>
+                <Button variant="secondary" label="Cancel" onPress={onClose} />
+                <Button label="Done" onPress={confirmSelection} />
+            </ButtonRow>
+        </>
+    );
+    return (
+        <Dialog visible title={title} footer={footer} onClose={onClose}>
+            <View style={styles.calendar}>
+                <Calendar
+                    locale={LOCALE}
+                    mode="single"
+                    startWeekOnMonday
+                    startYear={initialDate.getFullYear() - YEAR_RANGE}
+                    endYear={initialDate.getFullYear() + YEAR_RANGE}
+                    date={day}
+                    validRange={validRange}
+                    onChange={({ date }) => setDay(date)}
+                />
+            </View>
         </Dialog>
     );
 }
 
 const styles = StyleSheet.create({
-    calendar: { height: 400, marginHorizontal: -spacing.lg },
+    // Fits a month that spans six weeks.
+    calendar: { height: 436, marginVertical: -spacing.lg, marginHorizontal: -spacing.lg },
     timeField: { flex: 1 },
 });

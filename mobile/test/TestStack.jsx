@@ -1,0 +1,18 @@
+import { createNavigatorFactory, StackRouter, useNavigationBuilder } from '@react-navigation/native';
+import { View } from 'react-native';
+
+function TestStackNavigator(navigatorProps) {
+    const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, navigatorProps);
+    return (
+        <NavigationContent>
+            {state.routes.map((route, index) => (
+                <View key={route.key} aria-hidden={index !== state.index}>
+                    {descriptors[route.key].render()}
+                </View>
+            ))}
+        </NavigationContent>
+    );
+}
+
+/** A stack without transitions, whose timers would update state outside act(). */
+export const TestStack = createNavigatorFactory(TestStackNavigator)();
