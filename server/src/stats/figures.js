@@ -2,6 +2,7 @@
 import { DUE_SOON_DAY_COUNT } from '@countersign/domain/stats/constants.js';
 import { buildTimestampSql } from '../db/modelSql.js';
 import { IS_OPEN_SQL, IS_OVERDUE_SQL, IS_WORKLOAD_SQL } from '../tasks/conditions.js';
+import { HAS_PROFILE_SQL } from '../users/queries.js';
 
 const IS_APPROVED_SQL = `t.status = 'approved'`;
 const IS_LATE_SQL = `t.completed_at > t.deadline AND ${IS_APPROVED_SQL}`;
@@ -43,7 +44,7 @@ export const NEXT_DEADLINE_SQL = `
     ${buildTimestampSql(`min(t.deadline) FILTER (WHERE ${IS_NOT_YET_DUE_SQL})`)} AS "nextDeadline"`;
 
 /** Whether the `users` row `u` can be given tasks. Such users are listed even if they have none. */
-export const IS_ASSIGNABLE_SQL = `(u.active AND (u.role = 'admin' OR (u.role, u.department_id) IS NOT NULL))`;
+export const IS_ASSIGNABLE_SQL = `(u.active AND ${HAS_PROFILE_SQL})`;
 
 /** A task belongs to the period in which it was created. */
 export function buildTaskPeriodSql(startsAt = '$startsAt', endsAt = '$endsAt') {

@@ -1,0 +1,62 @@
+import { G } from 'react-native-svg';
+import { VictoryLabel } from 'victory-native/lib/components/victory-label';
+import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
+import { colors } from '../../constants/theme';
+import { StatsCard } from './StatsCard';
+import { CHART_LABEL_STYLE, TrendChart } from './TrendChart';
+
+const LINE_STYLE = { data: { stroke: colors.successLight, strokeWidth: 3 } };
+const POINT_STYLE = {
+    data: { fill: colors.surface, stroke: colors.successLight, strokeWidth: 2.5 },
+    labels: CHART_LABEL_STYLE,
+};
+const LABEL_DISTANCE = 14;
+// Below this percentage a label under its point would cover the period's name.
+const MIN_PERCENT_FOR_LABEL_BELOW = 15;
+
+function describePeriod({ approved, onTime, onTimePct }) {
+    return onTimePct === null ? 'none approved' : `${onTimePct}% on time, ${onTime} of ${approved}`;
+}
+
+/** A label is above its point, except at a local minimum, where the line would cross it. */
+function getLabelOffset(points, { x, y }) {
+    const isLocalMinimum = points[x - 1]?.y > y && points[x + 1]?.y > y;
+    return isLocalMinimum && y >= MIN_PERCENT_FOR_LABEL_BELOW ? LABEL_DISTANCE : -LABEL_DISTANCE;
+}
+
+export function OnTimeTrendCard({ trend, selection }) {
+    // VictoryLine leaves a gap at a point whose y is null.
+    const points = trend.map(({ onTimePct }, index) => ({ x: index, y: onTimePct }));
+
+    function renderLine(seriesProps) {
+        return (
+            <>
+                {/* The default group clips at the plot's edge, which would halve the line at 0 and 100. */}
+                <VictoryLine {...seriesProps} data={points} groupComponent={<G />} style={LINE_STYLE} />
+                <VictoryScatter
+                    {...seriesProps}
+                    data={points.filter(({ y }) => y !== null)}
+                    labels={({ datum }) => String(datum.y)}
+                    labelComponent={
+                        <VictoryLabel verticalAnchor="middle" dy={({ datum }) => getLabelOffset(points, datum)} />
+                    }
+                    size={4}
+                    style={POINT_STYLE}
+                />
+            </>
+        );
+    }
+
+    return (
+        <StatsCard icon="trending-up" title="On time, %" topics={['onTimeShare', 'gap']} gap="sm">
+            <TrendChart
+                trend={trend}
+                selection={selection}
+                maxValue={100}
+                describePeriod={describePeriod}
+                renderSeries={renderLine}
+            />
+        </StatsCard>
+    );
+}

@@ -1,0 +1,88 @@
+import { comparePeople } from '@countersign/domain/stats/formulas.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { createOptions } from '../../constants/labels';
+import { layout } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { formatCount } from '../../utils/format';
+import { EmptyState } from '../EmptyState';
+import { Row } from '../Row';
+import { SegmentedControl } from '../SegmentedControl';
+import { ExpandableList } from './ExpandableList';
+import { Legend } from './Legend';
+import { StatsCard } from './StatsCard';
+import { WORKLOAD_SEGMENTS, WorkloadHeadings, WorkloadRow } from './WorkloadRow';
+
+const INITIAL_ROW_COUNT = 30;
+const TOPICS = ['workload', 'overdue', 'submitted', 'sharedTask'];
+const SORT_OPTIONS = createOptions({ workload: 'Open', overdue: 'Overdue', submitted: 'Awaiting', fullName: 'A–Z' });
+
+/** Sorts by name, or by the count `sortField` in descending order and then by name. */
+function sortMembers(members, sortField) {
+    const compareCounts = (first, second) => (sortField === 'fullName' ? 0 : second[sortField] - first[sortField]);
+    return [...members].sort((first, second) => compareCounts(first, second) || comparePeople(first, second));
+}
+
+function WorkloadTable({ members }) {
+    const navigation = useNavigation();
+    const isWide = useIsWide();
+    const [sortField, setSortField] = useState('workload');
+    const maxWorkload = Math.max(...members.map(({ workload }) => workload));
+
+    return (
+        <>
+            <SegmentedControl
+                label="Sort by"
+                variant="surface"
+                options={SORT_OPTIONS}
+                value={sortField}
+                onChange={setSortField}
+                style={styles.sortControl}
+            />
+            <Row justify="space-between" align="flex-end">
+                <Legend items={WORKLOAD_SEGMENTS} />
+                {isWide && <WorkloadHeadings />}
+            </Row>
+            <ExpandableList
+                items={sortMembers(members, sortField)}
+                initialCount={INITIAL_ROW_COUNT}
+                renderItem={(member) => (
+                    <WorkloadRow
+                        key={member.userId}
+                        member={member}
+                        maxWorkload={maxWorkload}
+                        onPress={() => navigation.navigate('PersonStats', { userId: member.userId })}
+                    />
+                )}
+            />
+        </>
+    );
+}
+
+export function WorkloadCard({ members }) {
+    return (
+        <StatsCard
+            fullWidth
+            icon="users"
+            title="Workload"
+            caption={formatCount(members.length, 'person', 'people')}
+            topics={TOPICS}
+        >
+            {members.length > 0 ? (
+                <WorkloadTable members={members} />
+            ) : (
+                <EmptyState
+                    compact
+                    icon="users"
+                    title="Nobody here yet"
+                    hint="People appear once an administrator adds them to this department."
+                />
+            )}
+        </StatsCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    sortControl: { maxWidth: layout.dialogWidth },
+});
