@@ -39,6 +39,10 @@ export function useTaskMutation(mutationFn, { onSuccess, form, hasRetryBanner = 
         mutationFn,
         onSuccess,
         onError(error, variables) {
+            // Signing out cancels a request, which the next user must not be offered to retry.
+            if (error.code === 'cancelled') {
+                return;
+            }
             if (isStaleTaskError(error)) {
                 invalidateAffectedQueries('task', variables.taskId);
                 showToast(error.status === 409 ? `${error.message} The task has been reloaded.` : error.message);

@@ -92,10 +92,10 @@ export async function pickPhotos(maxCount) {
     return prepareFiles(await launchImageLibraryAsync(options), (asset) => asset.fileName ?? createPhotoName(asset));
 }
 
-export async function pickDocuments(maxCount) {
+export async function pickDocuments(maxCount, browserFileFilter = BROWSER_FILE_FILTER) {
     const result = await getDocumentAsync({
         // Phones filter by MIME type, on which their storage providers disagree, so a filter would hide allowed files.
-        type: Platform.OS === 'web' ? BROWSER_FILE_FILTER : '*/*',
+        type: Platform.OS === 'web' ? browserFileFilter : '*/*',
         multiple: maxCount > 1,
         // By default a browser reads the whole file into a string.
         base64: false,

@@ -2,8 +2,10 @@ import { getReplaceableAssigneeIds } from '@countersign/domain/tasks/access.js';
 import { checkEdit } from '@countersign/domain/tasks/guards.js';
 import { getChainUserIds, getNamedApproverId, isPending, wasEverSubmitted } from '@countersign/domain/tasks/state.js';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { editTask } from '../../api/tasks';
+import { spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTaskMutation } from '../../hooks/useTaskMutation';
@@ -39,7 +41,11 @@ function ReplaceButton({ task, replacedId, purpose, excludedIds, buildChanges, i
     };
     return (
         <>
-            {iconOnly ? <IconButton {...buttonProps} /> : <Button variant="secondary" {...buttonProps} />}
+            {iconOnly ? (
+                <IconButton {...buttonProps} style={styles.iconButton} />
+            ) : (
+                <Button variant="secondary" {...buttonProps} />
+            )}
             <PeoplePickerSheet
                 visible={isPickerOpen}
                 title={label}
@@ -100,3 +106,7 @@ export function ReplaceAssigneeButton({ task, assigneeId }) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    iconButton: { marginTop: -6, marginHorizontal: -spacing.md },
+});

@@ -56,9 +56,7 @@ export function StageTimeline({ task, stages, label }) {
                     <Text variant="caption">{describeStage(task, stage, { now, formatTimestamp })}</Text>
                     {Boolean(stage.comment) && <Quote text={stage.comment} style={styles.comment} />}
                 </View>
-                <View style={styles.action}>
-                    <ReplaceApproverButton task={task} stage={stage} iconOnly />
-                </View>
+                <ReplaceApproverButton task={task} stage={stage} iconOnly />
             </Row>
         );
     }
@@ -87,5 +85,4 @@ const styles = StyleSheet.create({
     labels: { flex: 1, marginTop: -2 },
     labelsBeforeStage: { paddingBottom: spacing.md },
     comment: { marginTop: spacing.xs },
-    action: { marginTop: -6, marginHorizontal: -spacing.md },
 });

@@ -1,7 +1,7 @@
 import { checkRequestExtension } from '@countersign/domain/tasks/guards.js';
 import { millisecondsInDay } from 'date-fns/constants';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, layout, spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -24,6 +24,7 @@ import { Touchable } from '../Touchable';
 import { TaskDescription } from './TaskDescription';
 
 const MAX_LISTED_ASSIGNEES = 2;
+const MIN_SINGLE_ROW_WIDTH = 375;
 
 function SummaryField({ label, value, color }) {
     return (
@@ -90,10 +91,13 @@ function ExtensionShortcut({ task, onPress }) {
 export function SummaryCard({ task, onRequestExtension }) {
     const user = useCurrentUser();
     const isWide = useIsWide();
+    const { width } = useWindowDimensions();
     const { isBesideList } = useDetailPane();
     const { formatDateTime, getZoneLabel } = useDateFormat();
 
     const isSoleAssignee = task.assigneeIds.length === 1 && task.assigneeIds[0] === user.id;
+    // The overdue badge is too wide to share a row with two fields.
+    const isSingleRow = isSoleAssignee && width >= MIN_SINGLE_ROW_WIDTH && !task.overdue;
     const isSubmitted = task.status === 'submitted' || task.status === 'approved';
     const zoneLabel = getZoneLabel(task.deadline);
 
@@ -119,10 +123,10 @@ export function SummaryCard({ task, onRequestExtension }) {
         <>
             <Row wrap>
                 {deadlineField}
-                {isSoleAssignee && creatorField}
+                {isSingleRow && creatorField}
                 <DeadlineBadge task={task} />
             </Row>
-            {!isSoleAssignee && (
+            {!isSingleRow && (
                 <Row wrap gap="md" align="flex-start">
                     <AssigneesField task={task} />
                     {creatorField}

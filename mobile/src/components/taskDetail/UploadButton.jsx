@@ -1,7 +1,9 @@
 import { MAX_FILE_SIZE_MB } from '@countersign/domain/attachments/constants.js';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { enqueueUpload } from '../../api/uploadQueue';
+import { spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { showToast } from '../../utils/feedback';
 import { pickDocuments, pickPhotos, takePhoto } from '../../utils/filePicker';
@@ -41,7 +43,13 @@ export function UploadButton({ taskId, kind, maxCount }) {
 
     return (
         <>
-            <Button variant="dashed" {...appearance} disabled={!isOnline} onPress={() => setIsSheetOpen(true)} />
+            <Button
+                variant="dashed"
+                {...appearance}
+                disabled={!isOnline}
+                onPress={() => setIsSheetOpen(true)}
+                style={styles.button}
+            />
             <ActionSheet
                 visible={isSheetOpen}
                 title={appearance.label}
@@ -51,3 +59,7 @@ export function UploadButton({ taskId, kind, maxCount }) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    button: { marginTop: spacing.xs },
+});
