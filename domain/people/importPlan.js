@@ -41,7 +41,7 @@ function validateRecord({ rowNumber, hasExtraCells, fullName, email, role, depar
     const problems = [
         hasExtraCells && 'This row has more cells than the header. Put quotation marks around text with a comma.',
         getNameProblem(fullNameSchema, fullName),
-        parsedEmail.error?.issues[0].message,
+        !parsedEmail.success && 'The email address is missing or mistyped.',
         !ROLE_BY_CELL.has(roleCell) && `"${shortenCell(role)}" is not a role. Use Staff, Manager or Administrator.`,
         shortDepartmentName && getNameProblem(departmentNameSchema, departmentName),
     ];

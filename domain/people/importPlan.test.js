@@ -21,7 +21,7 @@ describe('planImport', () => {
         [{ fullName: 'M\uFFFDller' }, 'Letters are missing'],
         [{ fullName: 'Nora\u001b' }, 'control character'],
         [{ fullName: 'nora@university.example' }, 'Check the columns'],
-        [{ email: 'nora at university' }, 'Enter an email address such as'],
+        [{ email: 'nora at university' }, 'missing or mistyped'],
         [{ role: 'Professor' }, '"Professor" is not a role.'],
         [{ departmentName: 'Phisics' }, 'There is no department "Phisics".'],
         [{ hasExtraCells: true }, 'more cells than the header'],

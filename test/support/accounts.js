@@ -1,11 +1,9 @@
 // Invitations and sign-in over the API. `server` is the result of `startTestServer`.
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiClient, requireSuccess } from './apiClient.js';
 import { TEST_PASSWORD } from './people.js';
+import { waitUntil } from './processes.js';
 
-const POLL_INTERVAL_MS = 25;
-const MAIL_TIMEOUT_MS = 45_000;
 const MAIL_JOB_SQL = `SELECT id FROM graphile_worker.jobs WHERE task_identifier IN ('sendCodeMail', 'sendResetMail') LIMIT 1`;
 
 export function createUniqueEmail() {
@@ -14,10 +12,7 @@ export function createUniqueEmail() {
 
 /** Waits until no invitation or reset mail is queued, then returns the mails to `email`, oldest first. */
 export async function waitForMails({ context, mailbox }, email) {
-    const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
-    while (await context.database.queryRow(MAIL_JOB_SQL)) {
-        await sleep(POLL_INTERVAL_MS, null, { signal });
-    }
+    await waitUntil(async () => !(await context.database.queryRow(MAIL_JOB_SQL)), 'no mail job is queued');
     return mailbox.messages.filter((mail) => mail.to.value[0].address === email);
 }
 

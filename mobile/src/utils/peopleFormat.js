@@ -26,13 +26,13 @@ export function describeDeactivation(counts, { isOwnAccount }) {
     if (counts.total === 0) {
         return `${accessText}\n\nNo open task is affected.`;
     }
-    const relationLines = [
-        [counts.assigned, 'as assignee'],
-        [counts.created, 'as creator'],
-        [counts.approving, 'as approver'],
+    const relations = [
+        ['assignee', counts.assigned],
+        ['creator', counts.created],
+        ['approver', counts.approving],
     ]
-        .filter(([count]) => count > 0)
-        .map(([count, relation]) => `•  ${count} ${relation}`);
-    const flagText = `${formatCount(counts.total, 'open task')} will be flagged under "Needs attention":`;
-    return [accessText, '', flagText, ...relationLines].join('\n');
+        .filter(([, count]) => count > 0)
+        .map(([relation, count]) => `${relation} of ${count}`);
+    const flagText = `${formatCount(counts.total, 'open task')} will be flagged under "Needs attention"`;
+    return `${accessText}\n\n${flagText} (${relations.join(', ')}).`;
 }

@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { startSmtpSink } from '../../../dev/mail/smtpSink.js';
 import { createUniqueEmail, sendCode, waitForCode } from '../../support/accounts.js';
@@ -18,8 +16,8 @@ beforeEach(async () => {
 });
 afterEach(() => server.destroy());
 
-function createInvitee() {
-    return requireSuccess(admin.api.post('/users', { fullName: 'Nora Lindqvist', email: createUniqueEmail() }));
+function createInvitee(email = createUniqueEmail()) {
+    return requireSuccess(admin.api.post('/users', { fullName: 'Nora Lindqvist', email }));
 }
 
 async function getInvitationState({ id }) {
@@ -32,8 +30,8 @@ async function waitForFailedAttempt() {
     await expect.poll(findFailedJob).not.toBeNull();
 }
 
-async function restartSmtpSink() {
-    const sink = await startSmtpSink(server.mailbox);
+async function restartSmtpSink(options) {
+    const sink = await startSmtpSink({ ...server.mailbox, ...options });
     onTestFinished(sink.stop);
 }
 
@@ -68,18 +66,10 @@ describe('during an SMTP outage', () => {
 });
 
 test('an invitation to an address that the SMTP server rejects is reported as undeliverable', async () => {
-    const smtpServer = new SMTPServer({
-        disabledCommands: ['STARTTLS', 'AUTH'],
-        disableReverseLookup: true,
-        closeTimeout: 100,
-        onRcptTo: (_address, _session, callback) =>
-            callback(Object.assign(new Error('No such user'), { responseCode: 550 })),
-    });
-    smtpServer.on('error', () => {});
-    await once(smtpServer.listen(server.mailbox.port, '127.0.0.1'), 'listening');
-    onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
+    const email = createUniqueEmail();
+    await restartSmtpSink({ rejectedAddresses: [email] });
 
-    const invitee = await createInvitee();
+    const invitee = await createInvitee(email);
 
     await expect.poll(() => getInvitationState(invitee)).toBe('undeliverable');
 });

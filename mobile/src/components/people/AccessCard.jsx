@@ -30,7 +30,7 @@ async function reactivateUser(user) {
     showToast(`${user.fullName} is active again`);
 }
 
-export function AccessCard({ user }) {
+export function AccessCard({ user, style }) {
     const isOnline = useIsOnline();
     const isOwnAccount = useCurrentUser().id === user.id;
     const mutation = useMutation({
@@ -40,7 +40,7 @@ export function AccessCard({ user }) {
         ? { variant: 'danger', icon: 'user-x', label: 'Deactivate' }
         : { variant: 'primary', icon: 'user-check', label: 'Reactivate' };
     return (
-        <SectionCard icon="shield" title="Access">
+        <SectionCard icon="shield" title="Access" style={style}>
             <Text color={colors.textSecondary}>
                 {user.active
                     ? 'Deactivate an account when its owner leaves. Their tasks and history are kept.'

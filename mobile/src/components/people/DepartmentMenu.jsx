@@ -1,3 +1,4 @@
+import { PEOPLE_REFUSALS } from '@countersign/domain/people/refusals.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -24,6 +25,10 @@ function setHead(department, head) {
 }
 
 async function confirmDeletion(department) {
+    if (department.memberCount > 0) {
+        showToast(PEOPLE_REFUSALS.departmentNotEmpty.message);
+        return;
+    }
     const isConfirmed = await confirmAction({
         title: `Delete ${department.name}?`,
         message: "Its finished tasks are kept, without a department. This can't be undone.",
@@ -63,7 +68,7 @@ export function DepartmentMenu({ department, visible, onClose }) {
             icon: 'trash-2',
             description: memberCount > 0 ? `Move its ${formatPeopleCount(memberCount)} out first` : undefined,
             destructive: true,
-            disabled: isOffline || memberCount > 0,
+            disabled: isOffline,
             onPress: () => confirmDeletion(department),
         },
     ];

@@ -46,5 +46,5 @@ export function ImportRow({ row }) {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', marginBottom: spacing.sm, paddingVertical: spacing.md },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
 });

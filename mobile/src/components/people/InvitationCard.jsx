@@ -39,7 +39,7 @@ function InvitationBanner({ invitation: { state, expiresAt } }) {
     return <Banner {...STATE_BANNERS[state]} />;
 }
 
-export function InvitationCard({ user }) {
+export function InvitationCard({ user, style }) {
     const isOnline = useIsOnline();
     const mutation = useMutation({
         mutationFn: () => resendInvitation(user.id),
@@ -47,7 +47,7 @@ export function InvitationCard({ user }) {
         onError: (error) => showToast(error.message),
     });
     return (
-        <SectionCard icon="mail" title="Invitation">
+        <SectionCard icon="mail" title="Invitation" style={style}>
             <InvitationBanner invitation={user.invitation} />
             <Button
                 variant="secondary"

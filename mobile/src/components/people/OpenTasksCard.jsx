@@ -30,11 +30,11 @@ function CountTiles({ counts }) {
     );
 }
 
-export function OpenTasksCard({ userId }) {
+export function OpenTasksCard({ userId, style }) {
     const navigation = useNavigation();
     const query = useOpenTaskCounts(userId);
     return (
-        <SectionCard icon="clipboard" title="Open tasks">
+        <SectionCard icon="clipboard" title="Open tasks" style={style}>
             <QueryState compact query={query} skeleton={<Skeleton height={62} radius={radii.input} />}>
                 {(counts) => <CountTiles counts={counts} />}
             </QueryState>

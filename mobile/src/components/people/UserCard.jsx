@@ -32,6 +32,6 @@ export function UserCard({ user, selected, onPress }) {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
     deactivatedAvatar: { backgroundColor: colors.textMuted },
 });

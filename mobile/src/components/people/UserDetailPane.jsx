@@ -1,6 +1,7 @@
 import { checkInvitationResend } from '@countersign/domain/people/guards.js';
 import { hasProfile } from '@countersign/domain/roles.js';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUser } from '../../hooks/useUsers';
@@ -8,6 +9,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { QueryState } from '../QueryState';
+import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
 import { AccessCard } from './AccessCard';
 import { EditUserDialog } from './EditUserDialog';
@@ -30,9 +32,11 @@ function UserSections({ user }) {
                     message="They can start work once they have a role and a department."
                 />
             )}
-            {checkInvitationResend(user) === null && <InvitationCard user={user} />}
-            {hasProfile(user) && <OpenTasksCard userId={user.id} />}
-            <AccessCard user={user} />
+            <Row wrap gap="md" align="stretch">
+                {checkInvitationResend(user) === null && <InvitationCard user={user} style={styles.card} />}
+                {hasProfile(user) && <OpenTasksCard userId={user.id} style={styles.card} />}
+                <AccessCard user={user} style={styles.card} />
+            </Row>
         </>
     );
 }
@@ -66,3 +70,7 @@ export function UserDetailPane({ userId }) {
         </ScrollScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    card: { flexGrow: 1, flexShrink: 1, flexBasis: 320, maxWidth: '100%' },
+});
