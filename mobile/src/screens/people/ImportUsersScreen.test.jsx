@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS } from '@countersign/domain/people/importSchemas.js';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
@@ -32,7 +32,7 @@ async function chooseFile({ sizeBytes = 120, api } = {}) {
         user: adminUser,
         api: { [PREVIEW_ROUTE]: PLAN, [IMPORT_ROUTE]: { counts: PLAN.counts }, ...api },
     });
-    fireEvent.press(screen.getByText('Choose a CSV file'));
+    await fireEventAsync.press(screen.getByText('Choose a CSV file'));
     return { getRoutes: () => requests.map(({ route }) => route) };
 }
 

@@ -5,9 +5,16 @@ import { CsvError, parse } from 'csv-parse/sync';
 const DELIMITERS = [',', ';', '\t', '|'];
 const FIELDS = Object.keys(IMPORT_HEADINGS);
 const MAX_HEADER_LINE_NUMBER = 50;
+const MAX_HEADER_LENGTH = 10_000;
 // Bounds the work for rows of empty cells, which don't count towards the row limit.
 const MAX_RECORD_COUNT = 3 * IMPORT_LIMITS.maxRowCount;
-const PARSER_OPTIONS = { relax_column_count: true, relax_quotes: true, trim: true };
+const PARSER_OPTIONS = {
+    record_delimiter: '\n',
+    skip_empty_lines: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    trim: true,
+};
 
 const FIELD_BY_HEADING = new Map(
     FIELDS.flatMap((field) => IMPORT_HEADINGS[field].map((heading) => [normalizeHeading(heading), field])),
@@ -30,7 +37,11 @@ function decodeText(bytes) {
 }
 
 function parseHeaderCandidate(line, delimiter) {
-    const [cells = []] = parse(line, { ...PARSER_OPTIONS, delimiter, skip_records_with_error: true });
+    const [cells = []] = parse(line.slice(0, MAX_HEADER_LENGTH), {
+        ...PARSER_OPTIONS,
+        delimiter,
+        skip_records_with_error: true,
+    });
     const columnFields = cells.map((cell) => FIELD_BY_HEADING.get(normalizeHeading(cell)));
     return { delimiter, columnFields, missingFields: FIELDS.filter((field) => !columnFields.includes(field)) };
 }
@@ -64,15 +75,21 @@ function findHeader(lines) {
     return header;
 }
 
-/** Returns the cells of each row from the header on, empty rows included. */
+/** Returns `{ cells, rowNumber }` for the header and each row after it. */
 function parseRows(lines, { lineIndex, delimiter }) {
+    const getRowNumber = (position) => lineIndex + position.records + position.empty_lines;
     try {
-        return parse(lines.slice(lineIndex).join('\n'), { ...PARSER_OPTIONS, delimiter, to: MAX_RECORD_COUNT + 1 });
+        return parse(lines.slice(lineIndex).join('\n'), {
+            ...PARSER_OPTIONS,
+            delimiter,
+            to: MAX_RECORD_COUNT + 1,
+            on_record: (cells, position) => ({ cells, rowNumber: getRowNumber(position) }),
+        });
     } catch (error) {
         if (!(error instanceof CsvError)) {
             throw error;
         }
-        const rowNumber = lineIndex + error.records + 1;
+        const rowNumber = getRowNumber(error) + 1;
         throw createFileError('malformed_csv', `Row ${rowNumber} has a quotation mark that is unclosed or misplaced.`);
     }
 }
@@ -85,7 +102,7 @@ export function parseUserCsv(bytes) {
     }
     const lines = text.split(/\r\n|\r|\n/);
     const header = findHeader(lines);
-    const rows = parseRows(lines, header).map((cells, index) => ({ cells, rowNumber: header.lineIndex + index + 1 }));
+    const rows = parseRows(lines, header);
     const dataRows = rows.slice(1).filter(({ cells }) => cells.some((cell) => cell.trim()));
     if (dataRows.length > IMPORT_LIMITS.maxRowCount || rows.length > MAX_RECORD_COUNT) {
         throw new DomainError(IMPORT_REFUSALS.tooManyRows);
