@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createOrganization } from '../../support/people.js';
 import { startTestServer } from '../../support/server.js';
 import { getBuildDirectory } from './builds.js';
+import { STREAM_URL_PATTERN } from './network.js';
 import { createDevice } from './pages.js';
 
 export { expect };
@@ -45,7 +46,7 @@ export const test = baseTest.extend({
             device.on('request', recordExternalRequest);
 
             const page = await device.newPage();
-            await Promise.all([waitForStream && page.waitForResponse('**/api/events/stream'), page.goto(path)]);
+            await Promise.all([waitForStream && page.waitForResponse(STREAM_URL_PATTERN), page.goto(path)]);
             return page;
         });
 

@@ -35,3 +35,11 @@ export async function submitSignInForm(page, { email, password = TEST_PASSWORD }
 export function getPushRecord(page) {
     return page.evaluate(() => globalThis.pushRecord);
 }
+
+export function getTaskRow(page, title) {
+    return page.getByRole('button', { name: title });
+}
+
+export function getStepCheckbox(page, step) {
+    return page.getByRole('checkbox', { name: step.text });
+}
