@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { tones } from '../../constants/theme';
 import { formatCount, formatNumber } from '../../utils/format';
 import { FigureRow } from './FigureRow';
@@ -19,7 +19,7 @@ export function OutcomeCard({ figures, onOpenFigure }) {
     return (
         <StatsCard icon="pie-chart" title="Outcomes" caption={formatCount(figures.assigned, 'task')} topics={TOPICS}>
             <StackedBar segments={OUTCOMES.map(({ figure, color }) => ({ value: figures[figure], color }))} />
-            <View>
+            <View style={styles.rows}>
                 {OUTCOMES.map(({ figure, color }) => (
                     <FigureRow
                         key={figure}
@@ -33,3 +33,7 @@ export function OutcomeCard({ figures, onOpenFigure }) {
         </StatsCard>
     );
 }
+
+const styles = StyleSheet.create({
+    rows: { flexGrow: 1, justifyContent: 'space-around' },
+});

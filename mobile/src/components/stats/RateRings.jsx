@@ -64,7 +64,7 @@ function RateRing({ label, percent, description, change, color, onPress }) {
 /** Says what lowers the two shares through no fault of the assignees. */
 function describeContext({ assigned, notYetDue, lateSubmittedInTime }) {
     if (assigned === 0) {
-        return 'Nothing was assigned in this period, so there is nothing to measure.';
+        return 'A dash means that there is nothing to measure.';
     }
     const sentences = [
         notYetDue > 0 && `${formatCount(notYetDue, 'task is', 'tasks are')} not due yet.`,

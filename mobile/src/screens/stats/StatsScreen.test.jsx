@@ -19,7 +19,7 @@ const COUNTS_BY_DATE = {
 async function renderPersonalStats({ user = staffUser, handler = createPersonStatsHandler(COUNTS_BY_DATE) } = {}) {
     await renderScreen(StatsScreen, {
         user,
-        api: { 'GET /health': { status: 'ok' }, [`GET /stats/people/${user.id}`]: handler },
+        api: { [`GET /stats/people/${user.id}`]: handler },
     });
     await screen.findByRole('button', { name: /^(Completion:|Retry)/ });
 }
@@ -176,7 +176,7 @@ describe('personal stats', () => {
 
     test('a failed load can be retried', async () => {
         const handler = jest.fn(createPersonStatsHandler(COUNTS_BY_DATE));
-        handler.mockReturnValueOnce(createErrorResponse(500, 'Something went wrong.'));
+        handler.mockReturnValueOnce(createErrorResponse(429, 'Please try again in a moment.'));
         await renderPersonalStats({ handler });
 
         pressButton('Retry');
