@@ -4,7 +4,7 @@ import { requireSuccess } from '../../support/apiClient.js';
 import { buildRefusal, test } from '../../support/apiTest.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { createStartedTask, PDF_BYTES, sendEdit, sendUpload } from '../../support/tasks.js';
-import { buildFileWithHeader, buildImage } from './sampleFiles.js';
+import { buildFileWithHeader, buildImage } from '../../support/sampleFiles.js';
 
 async function uploadResult(organization, options) {
     return requireSuccess(sendUpload(organization.staff, await createStartedTask(organization), options));

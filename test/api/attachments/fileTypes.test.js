@@ -9,7 +9,7 @@ import {
     buildOpenXmlFile,
     buildZip,
     CLASS_IDS,
-} from './sampleFiles.js';
+} from '../../support/sampleFiles.js';
 
 const DOCX = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

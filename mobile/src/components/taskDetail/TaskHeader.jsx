@@ -1,3 +1,4 @@
+import { truncateText } from '@countersign/domain/text.js';
 import { useWindowDimensions } from 'react-native';
 
 import { PRIORITY_LABELS } from '../../constants/labels';
@@ -10,13 +11,17 @@ import { StatusChip } from '../StatusChip';
 const PRIORITY_CHIPS = { high: { tone: 'danger', icon: 'flag' }, low: { tone: 'muted', icon: 'arrow-down' } };
 // The window widths, at normal text size, from which the chips fit into the header's toolbar.
 const MIN_TOOLBAR_WIDTHS = { screen: 320, pane: 1100 };
+const COMPACT_TITLE_LENGTH = 24;
 
-/** `task` is undefined while it loads and after it is gone. */
-export function TaskHeader({ task, menu }) {
+/** `task` is undefined while it loads and after it is gone. A `compact` header leaves room for the keyboard. */
+export function TaskHeader({ task, menu, compact, overlap }) {
     const { isBesideList } = useDetailPane();
     const { width, fontScale } = useWindowDimensions();
     if (!task) {
         return <Header title="Task" />;
+    }
+    if (compact) {
+        return <Header title={truncateText(task.title, COMPACT_TITLE_LENGTH)} right={menu} />;
     }
 
     const areChipsInToolbar = width / fontScale >= MIN_TOOLBAR_WIDTHS[isBesideList ? 'pane' : 'screen'];
@@ -35,7 +40,7 @@ export function TaskHeader({ task, menu }) {
     );
 
     return (
-        <Header title={task.title} titleBelow overlap right={toolbarItems}>
+        <Header title={task.title} titleBelow overlap={overlap} right={toolbarItems}>
             {!areChipsInToolbar && chips}
         </Header>
     );
