@@ -10,6 +10,12 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: jest.fn(() => null),
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: (byteCount) => require('node:crypto').randomBytes(byteCount) }));
 jest.mock('expo-secure-store', () => {
@@ -51,4 +57,3 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
         default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
     };
 });
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));

@@ -5,12 +5,6 @@ import { renderScreen } from '../../test/renderScreen';
 import { DateField } from './DateField';
 import { DateTimeField } from './DateTimeField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-    __esModule: true,
-    default: jest.fn(() => null),
-    DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 function getPickerProps() {
     const picker = Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open;
     return picker.mock.lastCall[0];

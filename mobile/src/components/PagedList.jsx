@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { colors, layout, spacing } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -26,25 +25,17 @@ function NextPageState({ query }) {
 }
 
 /**
- * A FlashList over an infinite `query` whose pages are `{ items }`. `items` overrides the flattened pages, `header`
+ * A FlashList over `query`, a result of usePagedQuery. `items` overrides the query's items, `header`
  * scrolls with the rows, and `empty` holds EmptyState props. Other props go to the FlashList.
  */
 export function PagedList({ query, items, header, empty, skeleton, onRefresh, hasFab = false, ...listProps }) {
-    const pages = query.data?.pages;
-    const pageItems = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
     const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
     const paddingBottom = useBottomInset() + spacing.xxxl + (hasFab ? FAB_SIZE : 0);
-
-    function loadNextPage() {
-        if (query.hasNextPage && !query.isFetching) {
-            query.fetchNextPage();
-        }
-    }
 
     return (
         <View style={styles.container}>
             <FlashList
-                data={items ?? pageItems}
+                data={items ?? query.items}
                 keyExtractor={getItemId}
                 ItemSeparatorComponent={ItemSeparator}
                 ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
@@ -56,7 +47,7 @@ export function PagedList({ query, items, header, empty, skeleton, onRefresh, ha
                     </View>
                 }
                 ListFooterComponent={<NextPageState query={query} />}
-                onEndReached={loadNextPage}
+                onEndReached={query.loadMore}
                 onEndReachedThreshold={1}
                 refreshControl={refreshControl}
                 // FlashList's default would insert a new first row above the viewport, where it is not seen.

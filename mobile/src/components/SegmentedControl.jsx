@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, layout, radii, shadows, spacing } from '../constants/theme';
 import { triggerHaptic } from '../utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const COMPACT_WIDTH = 360;
 const PALETTES = {
     header: { track: colors.headerTrack, text: colors.textInverse },
     surface: { track: colors.surfaceMuted, text: colors.textSecondary },
@@ -12,6 +13,7 @@ const PALETTES = {
 /** Tabs for `options` (`{ value, label }`). `variant` names the background: 'header' or 'surface'. */
 export function SegmentedControl({ label, options, value, onChange, variant = 'header', disabled, style }) {
     const palette = PALETTES[variant];
+    const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
 
     function selectOption(option) {
         triggerHaptic('selection');
@@ -33,7 +35,7 @@ export function SegmentedControl({ label, options, value, onChange, variant = 'h
                     >
                         <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
                             <Text
-                                variant="label"
+                                variant={isCompact ? 'captionStrong' : 'label'}
                                 weight={isSelected ? 'semibold' : 'medium'}
                                 color={isSelected ? colors.brand : palette.text}
                                 align="center"
@@ -51,7 +53,13 @@ export function SegmentedControl({ label, options, value, onChange, variant = 'h
 
 const styles = StyleSheet.create({
     track: { maxWidth: layout.formWidth, flexDirection: 'row', borderRadius: radii.pill },
-    segment: { flexGrow: 1, flexShrink: 1, minWidth: 60, minHeight: layout.touchTarget, padding: spacing.xs },
+    segment: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: layout.touchTarget,
+        minHeight: layout.touchTarget,
+        padding: spacing.xs,
+    },
     thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.pill },
     selectedThumb: { ...shadows.card, backgroundColor: colors.surface },
 });

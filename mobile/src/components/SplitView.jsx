@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/theme';
 import { DetailPaneContext } from '../hooks/useDetailPane';
 import { useHardwareBack } from '../hooks/useHardwareBack';
@@ -19,6 +20,7 @@ function getListWidth(windowWidth) {
 export function SplitView({ list, detail, placeholder, onCloseDetail }) {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
+    const insets = useSafeAreaInsets();
     const isWide = useIsWide();
     const listWidth = getListWidth(useWindowDimensions().width);
     const isListCovered = !isWide && Boolean(detail);
@@ -39,7 +41,10 @@ export function SplitView({ list, detail, placeholder, onCloseDetail }) {
             </View>
             {(isWide || isListCovered) && (
                 <DetailPaneContext value={{ isBesideList: isWide, closeDetail: onCloseDetail }}>
-                    <View style={styles.pane}>{detail || <EmptyState {...placeholder} />}</View>
+                    <View style={styles.pane}>
+                        {detail || <EmptyState {...placeholder} />}
+                        {isWide && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+                    </View>
                 </DetailPaneContext>
             )}
         </View>
@@ -50,5 +55,7 @@ const styles = StyleSheet.create({
     container: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
     pane: { flex: 1 },
     listPane: { borderRightWidth: 1, borderRightColor: colors.line },
+    // The status bar's icons are white, and the detail pane has no gradient behind them.
+    statusBarBackground: { position: 'absolute', top: 0, width: '100%', backgroundColor: colors.primary },
     hidden: { display: 'none' },
 });

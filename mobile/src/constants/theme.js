@@ -91,7 +91,8 @@ export const shadows = {
 
 function createFontStyle(fontFamily, fontWeight) {
     if (Platform.OS !== 'web') {
-        return { fontFamily };
+        // Android's font padding shifts Poppins off the vertical centre.
+        return { fontFamily, includeFontPadding: false };
     }
     // Poppins covers Latin only. fontWeight applies to the fallback; fontSynthesis keeps it off Poppins.
     return { fontFamily: `${fontFamily}, system-ui, sans-serif`, fontWeight, fontSynthesis: 'none' };
