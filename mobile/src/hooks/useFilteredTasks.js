@@ -8,7 +8,7 @@ import { useTaskList } from './useTaskList';
 export function useFilteredTasks(scope, filters, searchText) {
     const isOnline = useIsOnline();
     const params = buildListParams(scope, filters, useDebouncedValue(searchText));
-    // Offline the next rows never arrive, so the previous ones would pass for the filter's result.
+    // Offline, the query stays paused, so placeholder rows would be mistaken for the filter's result.
     const query = useTaskList(params, { placeholderData: isOnline ? keepPreviousData : undefined });
     return { query, isFiltered: Boolean(params.q) || listActiveFilters(filters).length > 0 };
 }

@@ -44,8 +44,8 @@ export function getEditLocks(task, user) {
 }
 
 /**
- * `unconfirmedValues` were sent without an answer, so their tasks may exist. A retry can edit those tasks and add
- * more, but would leave them behind if the mode changed or one of their assignees were dropped.
+ * `unconfirmedValues` were sent and the outcome is unknown, so their tasks may exist. A retry can edit those tasks and add
+ * more, but would orphan them if the mode changed or one of their assignees were dropped.
  */
 export function getRetryLocks(unconfirmedValues) {
     const reason = 'Your last try may have gone through, so this is fixed until you have saved.';

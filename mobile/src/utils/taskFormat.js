@@ -10,6 +10,11 @@ export function formatTimeToDeadline(deadline, now) {
     return remainingMs < 0 ? `${formatDuration(-remainingMs)} overdue` : `${formatDuration(remainingMs)} left`;
 }
 
+export function formatWaitingTime(waitingSince, now) {
+    const waitingMs = now - new Date(waitingSince);
+    return waitingMs < millisecondsInMinute ? 'Just arrived' : `Waiting ${formatDuration(waitingMs)}`;
+}
+
 export function formatStage({ currentStage, stagesTotal }) {
     return `Stage ${currentStage} of ${stagesTotal}`;
 }

@@ -2,8 +2,8 @@ import { isNewSinceLastRound } from '@countersign/domain/tasks/state.js';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
-import { formatCount, formatDuration } from '../../utils/format';
-import { formatStage } from '../../utils/taskFormat';
+import { formatCount } from '../../utils/format';
+import { formatStage, formatWaitingTime } from '../../utils/taskFormat';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
@@ -31,7 +31,7 @@ export function WaitingCard({ task, selected, onPress }) {
                     <Chip tone="warning" label={formatStage(task)} />
                 </TaskTitle>
                 <StageBar currentStage={task.currentStage} stageCount={task.stagesTotal} />
-                <AssigneeLine task={task} caption={`Waiting ${formatDuration(now - new Date(waitingSince))}`} />
+                <AssigneeLine task={task} caption={formatWaitingTime(waitingSince, now)} />
                 {(isResubmitted || coveringForName !== null) && (
                     <Row wrap>
                         {isResubmitted && <Chip tone="muted" icon="rotate-ccw" label={`Round ${task.round}`} />}
@@ -51,14 +51,7 @@ export function WaitingCard({ task, selected, onPress }) {
                     onPress={onPress}
                 />
             )}
-            {/* List cells are recycled. The key keeps a comment draft from moving to another task. */}
-            <DecisionButtons
-                key={task.id}
-                taskId={task.id}
-                stageId={task.stage.id}
-                version={task.version}
-                title={task.title}
-            />
+            <DecisionButtons taskId={task.id} stageId={task.stage.id} version={task.version} title={task.title} />
         </Card>
     );
 }

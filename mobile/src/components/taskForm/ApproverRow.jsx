@@ -1,6 +1,9 @@
 import { canManage } from '@countersign/domain/roles.js';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii, spacing, tones } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { ActionSheet } from '../ActionSheet';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -9,10 +12,32 @@ import { Text } from '../Text';
 import { OrderNumber } from './OrderNumber';
 
 function describeIneligibility(person) {
+    // People from the picker are all active, and have no such field.
     if (person.active === false) {
         return 'Deactivated';
     }
     return canManage(person) ? null : 'No longer a manager';
+}
+
+/** A button for each of `actions`, or one menu where the buttons would leave no room for the name. */
+function RowActions({ fullName, actions }) {
+    const isCompact = useIsCompact();
+    const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+    if (!isCompact || actions.length === 1) {
+        return actions.map((action) => <IconButton key={action.icon} {...action} />);
+    }
+    return (
+        <>
+            <IconButton icon="more-vertical" label={`Options for ${fullName}`} onPress={() => setIsMenuVisible(true)} />
+            <ActionSheet
+                visible={isMenuVisible}
+                title={fullName}
+                actions={actions}
+                onClose={() => setIsMenuVisible(false)}
+            />
+        </>
+    );
 }
 
 /** One stage of the chain. `actions` holds IconButton props. A decided stage `isFixed` and shows a lock instead. */
@@ -38,11 +63,7 @@ export function ApproverRow({ person, index, isFixed, actions }) {
                     <Text variant="caption">Decided</Text>
                 </Row>
             ) : (
-                <View style={styles.actions}>
-                    {actions.map((action) => (
-                        <IconButton key={action.icon} {...action} />
-                    ))}
-                </View>
+                <RowActions fullName={person.fullName} actions={actions} />
             )}
         </View>
     );
@@ -52,18 +73,13 @@ const styles = StyleSheet.create({
     row: {
         minHeight: layout.controlHeight,
         flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
-        alignContent: 'center',
-        justifyContent: 'flex-end',
         borderRadius: radii.input,
         borderWidth: 1,
         borderColor: colors.line,
     },
     fixedRow: { backgroundColor: colors.page },
-    // With less room than flexBasis, as on a 320 pt phone, the buttons wrap below the name.
-    person: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingLeft: spacing.sm, paddingVertical: spacing.sm },
+    person: { flex: 1, paddingLeft: spacing.sm, paddingVertical: spacing.sm },
     labels: { flex: 1 },
     lock: { paddingHorizontal: spacing.md },
-    actions: { flexDirection: 'row' },
 });

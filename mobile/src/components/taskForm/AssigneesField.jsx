@@ -16,6 +16,7 @@ function AssigneeChip({ person, isFixed, onRemove }) {
         <Chip
             tone={isDeactivated ? 'warning' : 'info'}
             label={isDeactivated ? `${person.fullName} (deactivated)` : person.fullName}
+            icon={isDeactivated ? 'alert-triangle' : undefined}
             trailingIcon="x"
             aria-label={`Remove ${person.fullName}`}
             onPress={onRemove}

@@ -13,7 +13,7 @@ const FIELD_LABELS = {
     approverIds: 'approval chain',
 };
 
-/** Names the fields in which the user's changes meet someone else's. Renders nothing without `fieldNames`. */
+/** Names the fields whose changes conflict with another write. Renders nothing without `fieldNames`. */
 export function ConflictBanner({ fieldNames, onRevert }) {
     if (fieldNames.length === 0) {
         return null;

@@ -2,6 +2,7 @@ import { TASK_LIMITS } from '@countersign/domain/tasks/constants.js';
 import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { formatCount } from '../../utils/format';
 import { ActionSheet } from '../ActionSheet';
 import { Button } from '../Button';
 import { Field } from '../Field';
@@ -72,7 +73,7 @@ export function StepsSection({ control, lock }) {
         <SectionCard
             icon="list"
             title="Steps"
-            caption={!isEmpty && `${fields.length} of ${maxStepCount}`}
+            caption={!isEmpty && formatCount(fields.length, 'step')}
             action={isEmpty && canAddStep && <Button variant="text" {...addButtonProps} />}
         >
             {fields.map(renderStep)}

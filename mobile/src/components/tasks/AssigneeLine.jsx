@@ -5,19 +5,13 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { DeadlineLabel } from './DeadlineBadge';
 
-const MAX_AVATAR_COUNT = 2;
-
 /** A task's assignees, with an optional `caption` below their names, and its deadline at the end of the line. */
 export function AssigneeLine({ task, caption }) {
     const [firstAssignee, ...otherAssignees] = task.assignees;
     return (
         <Row wrap justify="space-between">
             <Row style={styles.assignees}>
-                <View style={styles.avatars}>
-                    {task.assignees.slice(0, MAX_AVATAR_COUNT).map(({ id, fullName }, index) => (
-                        <Avatar key={id} name={fullName} size={caption ? 34 : 26} style={index > 0 && styles.overlap} />
-                    ))}
-                </View>
+                <Avatar name={firstAssignee.fullName} size={caption ? 34 : 26} />
                 <View style={styles.labels}>
                     <Row gap="xs">
                         <Text variant="label" weight="regular" numberOfLines={1} style={styles.name}>
@@ -40,8 +34,6 @@ export function AssigneeLine({ task, caption }) {
 const styles = StyleSheet.create({
     // With less room than flexBasis, as under large system text, the deadline wraps to its own line.
     assignees: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-    avatars: { flexDirection: 'row' },
-    overlap: { marginLeft: -4, boxShadow: `0 0 0 2px ${colors.surface}` },
     labels: { flex: 1 },
     name: { flexShrink: 1 },
 });

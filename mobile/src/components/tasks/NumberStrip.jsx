@@ -1,73 +1,19 @@
-import { Fragment } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
-import { formatNumber } from '../../utils/format';
-import { triggerHaptic } from '../../utils/haptics';
+import { colors } from '../../constants/theme';
 import { isCountSelected, toggleCountFilter } from '../../utils/taskFilters';
-import { Card } from '../Card';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { CountStrip } from '../CountStrip';
 
 const COUNT_LABELS = { open: 'Open', submitted: 'Submitted', overdue: 'Overdue', approved: 'Approved' };
-const MAX_FONT_SCALE = 1.15;
-// From five digits on, a number in the headline size is wider than its cell on a small phone.
-const MIN_LONG_COUNT = 10_000;
-// ARIA does not allow aria-selected on a button, and React Native has no aria-pressed.
-const SELECTED_PROP = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
-
-function CountCell({ label, count, color, variant, isSelected, onPress }) {
-    return (
-        <Touchable
-            aria-label={count === undefined ? label : `${label}: ${count}`}
-            {...{ [SELECTED_PROP]: isSelected }}
-            onPress={onPress}
-            style={[styles.cell, isSelected && styles.selectedCell]}
-        >
-            <Text variant={variant} weight="bold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {count === undefined ? '–' : formatNumber(count)}
-            </Text>
-            <Text
-                variant="caption"
-                color={isSelected ? colors.brand : colors.textMuted}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-                {label}
-            </Text>
-        </Touchable>
-    );
-}
 
 /** The scope's `counts`, undefined while they load. Each number toggles the filter for the tasks behind it. */
 export function NumberStrip({ counts, filters, onChangeFilters }) {
-    function toggleCount(countName) {
-        triggerHaptic('selection');
-        onChangeFilters(toggleCountFilter(filters, countName));
-    }
+    const items = Object.entries(COUNT_LABELS).map(([countName, label]) => ({
+        value: countName,
+        label,
+        count: counts?.[countName],
+        color: countName === 'overdue' && counts?.overdue > 0 ? colors.danger : colors.brand,
+        isSelected: isCountSelected(filters, countName),
+    }));
+    const toggleCount = (countName) => onChangeFilters(toggleCountFilter(filters, countName));
 
-    return (
-        <Card role="group" aria-label="Task counts" style={styles.strip}>
-            {Object.entries(COUNT_LABELS).map(([countName, label], index) => (
-                <Fragment key={countName}>
-                    {index > 0 && <View style={styles.separator} />}
-                    <CountCell
-                        label={label}
-                        count={counts?.[countName]}
-                        color={countName === 'overdue' && counts?.overdue > 0 ? colors.danger : colors.brand}
-                        variant={counts?.total >= MIN_LONG_COUNT ? 'heading' : 'headline'}
-                        isSelected={isCountSelected(filters, countName)}
-                        onPress={() => toggleCount(countName)}
-                    />
-                </Fragment>
-            ))}
-        </Card>
-    );
+    return <CountStrip label="Task counts" items={items} onSelect={toggleCount} />;
 }
-
-const styles = StyleSheet.create({
-    strip: { flexDirection: 'row', gap: 0, padding: spacing.xs },
-    cell: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radii.banner },
-    selectedCell: { backgroundColor: colors.primaryTint },
-    separator: { width: 1, marginVertical: spacing.md, backgroundColor: colors.line },
-});

@@ -13,7 +13,7 @@ export function TaskTitle({ task, children }) {
                 <Text
                     variant="heading"
                     color={isCancelled ? colors.textMuted : colors.text}
-                    numberOfLines={2}
+                    numberOfLines={3}
                     style={styles.title}
                 >
                     {task.title}
@@ -29,6 +29,6 @@ export function TaskTitle({ task, children }) {
 
 const styles = StyleSheet.create({
     titleRow: { flex: 1 },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, minWidth: 0 },
     flag: { marginTop: 4 },
 });

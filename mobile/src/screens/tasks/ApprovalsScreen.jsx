@@ -6,8 +6,10 @@ import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { OfflineHint } from '../../components/taskDetail/OfflineHint';
 import { TaskSplitView } from '../../components/tasks/TaskSplitView';
 import { createOptions } from '../../constants/labels';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTaskList } from '../../hooks/useTaskList';
 import { useTaskSelection } from '../../hooks/useTaskSelection';
 
@@ -43,6 +45,8 @@ export function ApprovalsScreen() {
     const [scope, setScope] = useState('approvals');
     const { selectedTaskId, openTask } = useTaskSelection();
     const query = useTaskList({ scope });
+    const isOnline = useIsOnline();
+    const hasDisabledDecisions = !isOnline && scope === 'approvals' && query.items.length > 0;
     const { eyebrow, RowCard, emptyState } = SCOPE_VIEWS[scope];
 
     const header = (
@@ -57,6 +61,7 @@ export function ApprovalsScreen() {
                 <PagedList
                     key={scope}
                     query={query}
+                    header={hasDisabledDecisions && <OfflineHint action="approve or reject" />}
                     empty={emptyState}
                     onRefresh={refetchTaskLists}
                     renderItem={({ item }) => (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Header } from '../../components/Header';
+import { SetupCard } from '../../components/people/SetupCard';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { AttentionToggle } from '../../components/tasks/AttentionToggle';
@@ -7,6 +8,7 @@ import { NumberStrip } from '../../components/tasks/NumberStrip';
 import { TaskList } from '../../components/tasks/TaskList';
 import { TaskSearchBar } from '../../components/tasks/TaskSearchBar';
 import { TaskSplitView } from '../../components/tasks/TaskSplitView';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTaskCounts } from '../../hooks/useTaskList';
@@ -22,10 +24,11 @@ const DETAIL_PLACEHOLDER = {
 export function TasksScreen({ navigation, route }) {
     const user = useCurrentUser();
     const now = useNow();
+    const isCompact = useIsCompact();
     const [filters, setFilters] = useState(DEFAULT_FILTERS);
     const [searchText, setSearchText] = useState('');
     const [isAttentionActive, setIsAttentionActive] = useState(false);
-    const scopeOptions = getScopeOptions(user);
+    const scopeOptions = getScopeOptions(user, { isCompact });
     const scope = isAttentionActive ? 'attention' : resolveScope(user, route.params?.scope);
     const counts = useTaskCounts(scope).data;
 
@@ -54,6 +57,7 @@ export function TasksScreen({ navigation, route }) {
     const listHeader = (
         <>
             <NumberStrip counts={counts} filters={filters} onChangeFilters={setFilters} />
+            <SetupCard />
             <TaskSearchBar
                 searchText={searchText}
                 filters={filters}
