@@ -14,9 +14,13 @@ export function isEventReminderDue(event, now) {
     return event.reminderPending && getEventReminderTime(event) <= now;
 }
 
-function buildEventNotice(event, title, timeZone) {
+export function formatEventNoticeBody(event, timeZone) {
     const details = [formatTimestamp(event.startsAt, timeZone), event.location].filter(Boolean).join(', ');
-    return { type: 'event', targetId: event.id, title, body: `${event.title} · ${details}` };
+    return `${event.title} · ${details}`;
+}
+
+function buildEventNotice(event, title, timeZone) {
+    return { type: 'event', targetId: event.id, title, body: formatEventNoticeBody(event, timeZone) };
 }
 
 function isReminderPending(before, after, now) {

@@ -3,6 +3,7 @@ import {
     applyEventEdit,
     applyEventReminder,
     EVENT_REMINDER_LEAD_HOURS,
+    formatEventNoticeBody,
     isEventReminderDue,
 } from '@countersign/domain/calendar/events.js';
 import { hasProfile } from '@countersign/domain/roles.js';
@@ -33,6 +34,14 @@ async function notifyActiveUsers(context, notice, actor) {
     await sendNotices(context, notices);
 }
 
+/** Keeps an outdated title, time or location out of the notification list and of digests not yet mailed. */
+async function updateNotificationBodies({ config, database }, event) {
+    await database.queryRows('UPDATE notifications SET body = $body WHERE target_id = $eventId AND body <> $body', {
+        eventId: event.id,
+        body: formatEventNoticeBody(event, config.timeZone),
+    });
+}
+
 async function saveEventChange(context, { event, notice }, actor) {
     await context.models.Event.upsert(event);
     if (notice) {
@@ -54,8 +63,9 @@ export function createEvent(context, { actor, input, idempotencyKey }) {
 
 export function editEvent(context, { eventId, actor, input }) {
     return runEventWrite(context, eventId, async (time) => {
-        const event = await getEvent(context, eventId);
-        return saveEventChange(context, applyEventEdit(event, { actor, input, ...time }), actor);
+        const change = applyEventEdit(await getEvent(context, eventId), { actor, input, ...time });
+        await updateNotificationBodies(context, change.event);
+        return saveEventChange(context, change, actor);
     });
 }
 

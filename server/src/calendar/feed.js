@@ -1,4 +1,5 @@
 import { getZonedDate, shiftDate } from '@countersign/domain/periods.js';
+import { isOpen } from '@countersign/domain/tasks/state.js';
 import { getCalendar } from './calendarQueries.js';
 
 const PAST_MONTH_COUNT = 3;
@@ -11,7 +12,7 @@ function buildDeadlineEntry(task, publicUrl) {
         id: task.id,
         sequence: task.version,
         start: task.deadline,
-        summary: `${task.status === 'approved' ? 'Approved' : 'Due'}: ${task.title}`,
+        summary: `Due: ${task.title}`,
         // Several calendar programs do not show the URL property.
         description: `Assigned to ${task.assignees.map(({ fullName }) => fullName).join(', ')}\n${url}`,
         url,
@@ -32,7 +33,7 @@ function buildEventEntry(event, publicUrl) {
     };
 }
 
-/** The user's deadlines and all events as an iCalendar document, with times in UTC. */
+/** The deadlines of the user's open tasks and all events as an iCalendar document, with times in UTC. */
 export async function renderCalendarFeed(context, user) {
     const { organizationName, publicUrl, timeZone } = context.config;
     const now = context.getNow();
@@ -42,7 +43,7 @@ export async function renderCalendarFeed(context, user) {
         to: shiftDate(today, 'month', FUTURE_MONTH_COUNT),
     });
     const entries = [
-        ...tasks.filter(({ status }) => status !== 'cancelled').map((task) => buildDeadlineEntry(task, publicUrl)),
+        ...tasks.filter(isOpen).map((task) => buildDeadlineEntry(task, publicUrl)),
         ...events.map((event) => buildEventEntry(event, publicUrl)),
     ];
     const { ICalCalendar } = await import('ical-generator');

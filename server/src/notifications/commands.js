@@ -3,7 +3,7 @@ import { publishMessages } from '../live/messages.js';
 import { getNotification } from './queries.js';
 import { buildNotification, buildNotificationMessage } from './records.js';
 
-// A locked row is being marked or deleted already, and waiting for it could deadlock with a task's deletion.
+// Waiting for a locked row could deadlock with the deletion of a task, which locks several of the same rows.
 const MARK_ALL_READ_SQL = `
     UPDATE notifications SET read = true
     WHERE id IN (SELECT id FROM notifications WHERE user_id = $userId AND NOT read FOR UPDATE SKIP LOCKED)`;

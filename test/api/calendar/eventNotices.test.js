@@ -43,6 +43,16 @@ describe('the announcement', () => {
         await expect.poll(listNotificationEvents).toEqual([{ name: 'notification', id }]);
     });
 
+    test('shows the new location after an edit', async ({ organization }) => {
+        const event = await createImportantEvent(organization);
+
+        await editEvent(organization, event, { location: 'Room 12' });
+
+        expect(await listNotifications(organization.staff)).toMatchObject([
+            { body: expect.stringMatching(/Room 12$/) },
+        ]);
+    });
+
     test('skips the admin who created the event', async ({ organization }) => {
         const event = await createImportantEvent(organization);
 
