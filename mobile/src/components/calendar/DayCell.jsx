@@ -1,26 +1,16 @@
 import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { colors, radii, statusTones } from '../../constants/theme';
-import { formatEntryCounts } from '../../utils/calendarFormat';
+import { colors, radii } from '../../constants/theme';
+import { formatEntryCounts, listDotTones } from '../../utils/calendarFormat';
 import { triggerHaptic } from '../../utils/haptics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ToneDot } from './ToneDot';
 
-const MAX_DOT_COUNT = 4;
 const MAX_FONT_SCALE = 1.3;
 // ARIA does not allow aria-selected on a button, and React Native has no aria-pressed.
 const SELECTED_PROP = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
-
-/** One tone for each entry. If they do not all fit, one for each kind of entry, with events first. */
-function listDotTones(entries) {
-    const entryTones = [
-        ...entries.filter(({ event }) => event).map(() => 'event'),
-        ...entries.filter(({ task }) => task).map(({ task }) => statusTones[task.status]),
-    ];
-    return entries.length > MAX_DOT_COUNT ? [...new Set(entryTones)].slice(0, MAX_DOT_COUNT - 1) : entryTones;
-}
 
 function getNumberColor({ isSelected, isToday, isMuted }) {
     if (isSelected) return colors.textInverse;
@@ -33,6 +23,7 @@ export function DayCell({ day: { date, entries }, dateFormat, isSelected, isMute
     // Zoned formatting is slow on Hermes, and every selection renders up to 42 cells.
     const longDate = useMemo(() => dateFormat.formatLongDate(date), [dateFormat, date]);
     const labels = [longDate, isToday && 'today', entries.length > 0 && formatEntryCounts(entries)];
+    const dotTones = listDotTones(entries);
 
     function handlePress() {
         triggerHaptic('selection');
@@ -48,7 +39,7 @@ export function DayCell({ day: { date, entries }, dateFormat, isSelected, isMute
         >
             <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
                 <Text
-                    weight={isMuted ? 'regular' : 'semibold'}
+                    weight={isMuted ? 'regular' : 'medium'}
                     color={getNumberColor({ isSelected, isToday, isMuted })}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
@@ -56,17 +47,17 @@ export function DayCell({ day: { date, entries }, dateFormat, isSelected, isMute
                 </Text>
             </View>
             <View style={styles.dots}>
-                {listDotTones(entries).map((tone, index) => (
+                {dotTones.map((tone, index) => (
                     <ToneDot key={index} tone={tone} />
                 ))}
-                {entries.length > MAX_DOT_COUNT && <Icon name="plus" size={10} color={colors.text} />}
+                {entries.length > dotTones.length && <Icon name="plus" size={10} color={colors.text} />}
             </View>
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    cell: { flex: 1, alignItems: 'center', paddingVertical: 2, borderRadius: radii.input },
+    cell: { flex: 1, alignItems: 'center', paddingTop: 3, paddingBottom: 1, borderRadius: radii.input },
     number: {
         width: 32,
         height: 32,
@@ -77,5 +68,5 @@ const styles = StyleSheet.create({
     },
     today: { borderWidth: 1, borderColor: colors.primaryMuted, backgroundColor: colors.primaryTint },
     selected: { borderColor: colors.brand, backgroundColor: colors.brand },
-    dots: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 2 },
+    dots: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -10,8 +10,10 @@ import { Chip } from '../Chip';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
-// The chip moves below the title when the title would be narrower than this.
-const MIN_TITLE_WIDTH = 130;
+/** The chip moves below a title that would otherwise be narrower than this. */
+function getMinTitleWidth(title) {
+    return title.length > 40 ? 240 : 130;
+}
 
 export function getEventChipProps({ important }) {
     return important ? { tone: 'event', icon: 'star', label: 'Important' } : { tone: 'event', label: 'Event' };
@@ -26,7 +28,7 @@ function EntryLayout({ time, title, description, chipProps, isLate, onPress }) {
                 {time}
             </Text>
             <Row wrap style={styles.content}>
-                <View style={[styles.labels, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+                <View style={[styles.labels, { flexBasis: getMinTitleWidth(title) * fontScale }]}>
                     <Text variant="bodyStrong" numberOfLines={3}>
                         {title}
                     </Text>
@@ -80,7 +82,7 @@ export function EntryCard({ entry }) {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-    time: { minWidth: 48 },
+    time: { minWidth: 50 },
     content: { flex: 1, rowGap: spacing.xs },
     labels: { flexGrow: 1, flexShrink: 1 },
 });

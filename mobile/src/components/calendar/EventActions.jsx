@@ -5,6 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { confirmAction, showToast } from '../../utils/feedback';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { OfflineHint } from '../taskDetail/OfflineHint';
 
 export function EventActions({ event }) {
     const navigation = useNavigation();
@@ -35,21 +36,24 @@ export function EventActions({ event }) {
     }
 
     return (
-        <ButtonRow>
-            <Button
-                variant="danger"
-                icon="trash-2"
-                label="Delete"
-                loading={deletion.isPending}
-                disabled={!isOnline}
-                onPress={confirmDeletion}
-            />
-            <Button
-                icon="edit-2"
-                label="Edit"
-                disabled={!isOnline}
-                onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
-            />
-        </ButtonRow>
+        <>
+            <OfflineHint action="edit or delete" />
+            <ButtonRow>
+                <Button
+                    variant="danger"
+                    icon="trash-2"
+                    label="Delete"
+                    loading={deletion.isPending}
+                    disabled={!isOnline}
+                    onPress={confirmDeletion}
+                />
+                <Button
+                    icon="edit-2"
+                    label="Edit"
+                    disabled={!isOnline}
+                    onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
+                />
+            </ButtonRow>
+        </>
     );
 }

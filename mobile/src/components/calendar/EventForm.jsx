@@ -18,7 +18,7 @@ import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
 import { SectionCard } from '../SectionCard';
 import { SwitchRow } from '../SwitchRow';
-import { Text } from '../Text';
+import { OfflineHint } from '../taskDetail/OfflineHint';
 
 /**
  * `saveEvent({ values, changes })` resolves to the saved event, which `onSaved` then receives.
@@ -59,11 +59,7 @@ export function EventForm({ header, defaultValues, saveEvent, onSaved }) {
     const footer = (
         <>
             <FormError control={control} />
-            {!isOnline && (
-                <Text variant="caption" align="center">
-                    You can save when you are back online.
-                </Text>
-            )}
+            <OfflineHint action="save" />
             <Button
                 label="Save event"
                 loading={isSubmitting}

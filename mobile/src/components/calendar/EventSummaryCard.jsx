@@ -24,18 +24,11 @@ function CountdownChip({ event }) {
     );
 }
 
-function formatTimeRange({ startsAt, endsAt }, { formatIsoDate, formatTime, formatDateTime, getZoneLabel }) {
-    const range =
-        formatIsoDate(startsAt) === formatIsoDate(endsAt)
-            ? `${formatTime(startsAt)} – ${formatTime(endsAt)}`
-            : `${formatTime(startsAt)} until ${formatDateTime(endsAt)}`;
-    const zoneLabel = getZoneLabel(startsAt);
-    return zoneLabel ? `${range} (${zoneLabel})` : range;
-}
-
 export function EventSummaryCard({ event, onShowInCalendar }) {
-    const dateFormat = useDateFormat();
-    const { formatPattern, formatLongDate, formatDateTime } = dateFormat;
+    const { formatPattern, formatLongDate, formatDateTime, formatIsoDate, formatTime, getZoneLabel } = useDateFormat();
+    const endsOnLaterDay = formatIsoDate(event.startsAt) !== formatIsoDate(event.endsAt);
+    const startTime = formatTime(event.startsAt);
+    const timeRange = endsOnLaterDay ? `From ${startTime}` : `${startTime} – ${formatTime(event.endsAt)}`;
     return (
         <Card>
             <Row gap="lg">
@@ -49,11 +42,14 @@ export function EventSummaryCard({ event, onShowInCalendar }) {
                 </View>
                 <View style={styles.times}>
                     <Text variant="heading">{formatLongDate(event.startsAt)}</Text>
-                    <Text color={colors.textSecondary}>{formatTimeRange(event, dateFormat)}</Text>
+                    <Text color={colors.textSecondary}>
+                        {[timeRange, getZoneLabel(event.startsAt)].filter(Boolean).join(', ')}
+                    </Text>
                     <CountdownChip event={event} />
                 </View>
             </Row>
             <Divider />
+            {endsOnLaterDay && <ListRow icon="clock" title={formatDateTime(event.endsAt)} description="Ends" />}
             {event.location && <ListRow icon="map-pin" title={event.location} description="Location" />}
             {event.reminderPending && (
                 <ListRow
