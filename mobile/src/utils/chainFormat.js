@@ -1,4 +1,5 @@
 import { getCurrentStage, isPending } from '@countersign/domain/tasks/state.js';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { formatCount, formatDuration } from './format';
 
@@ -16,14 +17,15 @@ export function getStageState(task, stage) {
 
 /** "Approved today 07:12, after 3 hours", "Waiting 2 days", "Next" */
 export function describeStage(task, stage, { now, formatTimestamp }) {
-    const waitingTime = formatDuration(new Date(stage.decidedAt ?? now) - new Date(stage.waitingSince));
+    const waitingMs = new Date(stage.decidedAt ?? now) - new Date(stage.waitingSince);
     if (!isPending(stage)) {
         const decisionTime = formatTimestamp(stage.decidedAt, { lowercase: true });
-        return `${DECISION_LABELS[stage.decision]} ${decisionTime}, after ${waitingTime}`;
+        const waitingSuffix = waitingMs < millisecondsInMinute ? '' : `, after ${formatDuration(waitingMs)}`;
+        return `${DECISION_LABELS[stage.decision]} ${decisionTime}${waitingSuffix}`;
     }
     const currentStage = getCurrentStage(task);
     if (stage === currentStage) {
-        return `Waiting ${waitingTime}`;
+        return `Waiting ${formatDuration(waitingMs)}`;
     }
     if (task.status === 'rejected' || task.status === 'cancelled') {
         return 'Not decided';

@@ -66,12 +66,12 @@ function OpenButton({ attachment, isNew, hasTrailingIcon }) {
             >
                 <FileTile mimeType={attachment.mimeType} thumbnailUrl={thumbnailUrl} />
                 <View style={styles.labels}>
-                    <Text numberOfLines={1} ellipsizeMode="middle">
-                        {attachment.fileName}
-                    </Text>
-                    <Text variant="caption">{description}</Text>
+                    <Text numberOfLines={2}>{attachment.fileName}</Text>
+                    <Row wrap gap="xs">
+                        {isNew && <Chip tone="info" label="New" style={styles.newChip} />}
+                        <Text variant="caption">{description}</Text>
+                    </Row>
                 </View>
-                {isNew && <Chip tone="info" label="New" />}
                 {isOpening && <ActivityIndicator aria-hidden color={colors.brand} />}
                 {!isOpening && hasTrailingIcon && <Icon name={thumbnailUrl ? 'maximize-2' : 'download'} size={18} />}
             </Touchable>
@@ -93,6 +93,7 @@ export function AttachmentRow({ attachment, isNew = false, isRemovable = false }
 
 const styles = StyleSheet.create({
     openButton: { flex: 1, minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    newChip: { paddingHorizontal: spacing.sm, paddingVertical: 0 },
     labels: { flex: 1 },
     removeButton: { marginRight: -spacing.md },
 });

@@ -1,12 +1,14 @@
 import { commentSchema } from '@countersign/domain/tasks/inputSchemas.js';
+import { StyleSheet, View } from 'react-native';
 
 import { addComment } from '../../api/taskActions';
+import { colors } from '../../constants/theme';
 import { discardCommentDraft, discardSentDraft, setCommentText, useCommentDraft } from '../../hooks/useCommentDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTaskMutation } from '../../hooks/useTaskMutation';
 import { confirmAction } from '../../utils/feedback';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
 import { TextField } from '../TextField';
 import { OfflineHint } from './OfflineHint';
 import { RetryBanner } from './RetryBanner';
@@ -40,26 +42,37 @@ export function CommentComposer({ task }) {
     return (
         <>
             <RetryBanner mutation={mutation} onRetry={sendComment} />
-            <TextField
-                aria-label="Your comment"
-                placeholder="Write to everyone on this task"
-                multiline
-                autoFocus
-                value={draft.text}
-                error={isEmpty ? undefined : validation.error?.issues[0].message}
-                onChangeText={(text) => setCommentText(task.id, text)}
-            />
             <OfflineHint action="send your comment" />
-            <ButtonRow>
-                <Button variant="secondary" label="Cancel" onPress={confirmDiscard} />
-                <Button
-                    label="Send"
-                    icon="send"
-                    loading={mutation.isPending}
-                    disabled={!isOnline || !validation.success}
-                    onPress={sendComment}
+            <Row align="stretch">
+                <TextField
+                    aria-label="Your comment"
+                    placeholder="Write to everyone on this task"
+                    multiline
+                    autoFocus
+                    value={draft.text}
+                    error={isEmpty ? undefined : validation.error?.issues[0].message}
+                    onChangeText={(text) => setCommentText(task.id, text)}
+                    style={styles.field}
                 />
-            </ButtonRow>
+                <View style={styles.buttons}>
+                    <IconButton icon="x" label="Discard comment" onPress={confirmDiscard} />
+                    <IconButton
+                        icon="send"
+                        label="Send"
+                        color={colors.textInverse}
+                        loading={mutation.isPending}
+                        disabled={!isOnline || !validation.success || mutation.isPending}
+                        onPress={sendComment}
+                        style={styles.sendButton}
+                    />
+                </View>
+            </Row>
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    field: { flex: 1 },
+    buttons: { justifyContent: 'space-between' },
+    sendButton: { backgroundColor: colors.brand },
+});

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { editTask } from '../../api/tasks';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTaskMutation } from '../../hooks/useTaskMutation';
@@ -44,7 +44,7 @@ function ReplaceButton({ task, replacedId, purpose, excludedIds, buildChanges, i
             {iconOnly ? (
                 <IconButton {...buttonProps} style={styles.iconButton} />
             ) : (
-                <Button variant="secondary" {...buttonProps} />
+                <Button variant="text" {...buttonProps} style={styles.textButton} />
             )}
             <PeoplePickerSheet
                 visible={isPickerOpen}
@@ -108,5 +108,12 @@ export function ReplaceAssigneeButton({ task, assigneeId }) {
 }
 
 const styles = StyleSheet.create({
+    textButton: {
+        maxWidth: '100%',
+        alignSelf: 'flex-start',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.md,
+        backgroundColor: colors.surface,
+    },
     iconButton: { marginTop: -6, marginHorizontal: -spacing.md },
 });

@@ -2,6 +2,7 @@ import { getActiveRejection, getCurrentStage } from '@countersign/domain/tasks/s
 
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useCurrentUser } from '../../hooks/useSession';
+import { getPersonName } from '../../utils/chainFormat';
 import { Banner } from '../Banner';
 
 function ReviewBanner({ task, stage }) {
@@ -13,7 +14,7 @@ function ReviewBanner({ task, stage }) {
     if (!lastRejection) {
         return null;
     }
-    const message = `${task.people[lastRejection.approverId].fullName} sent it back with: “${lastRejection.comment}”`;
+    const message = `${getPersonName(task, lastRejection.approverId, user)} sent it back with: “${lastRejection.comment}”`;
     return <Banner icon="rotate-ccw" title={`Resubmitted, round ${task.round}`} message={message} />;
 }
 

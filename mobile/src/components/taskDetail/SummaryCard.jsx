@@ -123,14 +123,14 @@ export function SummaryCard({ task, onRequestExtension }) {
         <>
             <Row wrap>
                 {deadlineField}
-                {isSingleRow && creatorField}
+                {isSingleRow ? creatorField : task.status === 'approved' && submissionField}
                 <DeadlineBadge task={task} />
             </Row>
             {!isSingleRow && (
                 <Row wrap gap="md" align="flex-start">
                     <AssigneesField task={task} />
                     {creatorField}
-                    {submissionField}
+                    {task.status === 'submitted' && submissionField}
                 </Row>
             )}
         </>

@@ -2,6 +2,7 @@ import { truncateText } from '@countersign/domain/text.js';
 import { useWindowDimensions } from 'react-native';
 
 import { PRIORITY_LABELS } from '../../constants/labels';
+import { layout } from '../../constants/theme';
 import { useDetailPane } from '../../hooks/useDetailPane';
 import { Chip } from '../Chip';
 import { Header } from '../Header';
@@ -13,14 +14,14 @@ const PRIORITY_CHIPS = { high: { tone: 'danger', icon: 'flag' }, low: { tone: 'm
 const MIN_TOOLBAR_WIDTHS = { screen: 320, pane: 1100 };
 const COMPACT_TITLE_LENGTH = 24;
 
-/** `task` is undefined while it loads and after it is gone. A `compact` header leaves room for the keyboard. */
-export function TaskHeader({ task, menu, compact, overlap }) {
+/** `task` is undefined while loading or gone. While `isTyping` on a phone, it leaves room for the keyboard. */
+export function TaskHeader({ task, menu, isTyping, overlap }) {
     const { isBesideList } = useDetailPane();
-    const { width, fontScale } = useWindowDimensions();
+    const { width, height, fontScale } = useWindowDimensions();
     if (!task) {
         return <Header title="Task" />;
     }
-    if (compact) {
+    if (isTyping && Math.min(width, height) < layout.wideBreakpoint) {
         return <Header title={truncateText(task.title, COMPACT_TITLE_LENGTH)} right={menu} />;
     }
 
