@@ -8,7 +8,11 @@ import { applyServerErrors } from '../utils/formErrors';
 
 /** True if sending the same request again may succeed. */
 export function isRetryableError(error) {
-    return Boolean(error) && (!error.status || error.status === 429 || error.status >= 500);
+    // After the session has ended, a retry would be sent as the next user.
+    if (!error || error.code === 'session_ended') {
+        return false;
+    }
+    return !error.status || error.status === 429 || error.status >= 500;
 }
 
 /** True if the request was based on a state of the task that is no longer current. */
@@ -39,10 +43,6 @@ export function useTaskMutation(mutationFn, { onSuccess, form, hasRetryBanner = 
         mutationFn,
         onSuccess,
         onError(error, variables) {
-            // Signing out cancels a request, which the next user must not be offered to retry.
-            if (error.code === 'cancelled') {
-                return;
-            }
             if (isStaleTaskError(error)) {
                 invalidateAffectedQueries('task', variables.taskId);
                 showToast(error.status === 409 ? `${error.message} The task has been reloaded.` : error.message);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../test/renderScreen';
 import { ApiError } from '../../api/ApiError';
@@ -17,7 +17,8 @@ async function pressAttachment(fileName, mimeType) {
 test('an image opens in the viewer at the large size', async () => {
     await pressAttachment('cover.png', 'image/png');
 
-    const image = await screen.findByRole('img', { name: 'cover.png' });
+    const viewer = await screen.findByLabelText('cover.png');
+    const image = await within(viewer).findByLabelText('Preview of cover.png');
     expect(image).toHaveProp('source', { uri: '/attachments/1/thumbnail?size=large' });
 });
 

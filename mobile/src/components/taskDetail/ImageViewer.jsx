@@ -24,7 +24,7 @@ function ViewerContent({ attachment }) {
     const { ZoomableImage } = useAnimatedComponents();
 
     if (source && ZoomableImage) {
-        return <ZoomableImage source={source} label={attachment.fileName} />;
+        return <ZoomableImage source={source} label={`Preview of ${attachment.fileName}`} />;
     }
     if (source) {
         return <Image aria-label={attachment.fileName} source={source} resizeMode="contain" style={styles.viewer} />;

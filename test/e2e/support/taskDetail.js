@@ -1,0 +1,48 @@
+// Locators and steps for the task detail.
+import { PDF_BYTES } from '../../support/tasks.js';
+
+export function getButton(scope, name) {
+    return scope.getByRole('button', { name, exact: true });
+}
+
+/** A card or banner of the task: 'Status', 'Summary', 'Steps', 'Files', 'Approval chain', 'Activity' and others. */
+export function getSection(page, name) {
+    return page.getByRole('group', { name, exact: true });
+}
+
+export async function chooseMenuAction(page, label) {
+    await getButton(page, 'More actions').click();
+    await getButton(page.getByRole('dialog', { name: 'Task actions' }), label).click();
+}
+
+/** Picks `file` (`{ name, mimeType?, buffer? }`, a PDF by default) for upload. */
+export async function chooseFile(page, file, { buttonLabel = 'Upload a result', sourceLabel = 'Choose a file' } = {}) {
+    const fileChooserPromise = page.waitForEvent('filechooser');
+    await getButton(page, buttonLabel).click();
+    await getButton(page, sourceLabel).click();
+    const fileChooser = await fileChooserPromise;
+    await fileChooser.setFiles({ mimeType: 'application/pdf', buffer: PDF_BYTES, ...file });
+}
+
+/** `label` is 'Approve' or 'Reject'. */
+export async function submitDecision(page, label, comment = '') {
+    await getButton(page, label).click();
+    const dialog = page.getByRole('dialog');
+    await dialog.getByRole('textbox').fill(comment);
+    await getButton(dialog, label).click();
+}
+
+/** Holds back the next `method` request to `urlPattern`, and returns the function that lets it reach the server. */
+export async function holdNextRequest(page, method, urlPattern) {
+    let releaseRequest;
+    let hasHeldRequest = false;
+    const released = new Promise((resolve) => (releaseRequest = resolve));
+    await page.route(urlPattern, async (route) => {
+        if (!hasHeldRequest && route.request().method() === method) {
+            hasHeldRequest = true;
+            await released;
+        }
+        await route.continue();
+    });
+    return releaseRequest;
+}
