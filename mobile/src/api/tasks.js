@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@countersign/domain/schemas.js';
 import {
     taskBatchSchema,
     taskCountsSchema,
@@ -9,8 +10,10 @@ import { invalidateAffectedQueries } from './invalidation';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 
+/** A live update refetches every loaded page in sequence, so the pages after the first have the maximum size. */
 export function fetchTaskPage(params, { cursor, signal }) {
-    return apiClient.get('/tasks', { params: { ...params, cursor }, schema: taskPageSchema, signal });
+    const pageParams = cursor ? { ...params, cursor, limit: MAX_PAGE_SIZE } : params;
+    return apiClient.get('/tasks', { params: pageParams, schema: taskPageSchema, signal });
 }
 
 export function fetchTaskCounts(scope, { signal }) {

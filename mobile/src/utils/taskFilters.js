@@ -8,14 +8,14 @@ export const DEFAULT_FILTERS = { status: null, priority: null, overdue: false };
 export const STATUS_FILTER_LABELS = { open: 'Open', ...STATUS_LABELS };
 
 /** The list scopes that `user` can switch between, as SegmentedControl options. */
-export function getScopeOptions(user, { isCompact = false } = {}) {
-    const assignedOption = { value: 'assigned', label: isCompact ? 'For me' : 'Assigned to me' };
+export function getScopeOptions(user) {
+    const assignedOption = { value: 'assigned', label: 'Assigned to me' };
     if (!canManage(user)) {
         return [assignedOption];
     }
     return [
         assignedOption,
-        { value: 'created', label: isCompact ? 'From me' : 'Created by me' },
+        { value: 'created', label: 'Created by me' },
         { value: 'team', label: isAdmin(user) ? 'All' : 'Team' },
     ];
 }

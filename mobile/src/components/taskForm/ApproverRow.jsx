@@ -32,7 +32,7 @@ function RowActions({ fullName, actions }) {
             <IconButton icon="more-vertical" label={`Options for ${fullName}`} onPress={() => setIsMenuVisible(true)} />
             <ActionSheet
                 visible={isMenuVisible}
-                title={fullName}
+                title="Change the chain"
                 actions={actions}
                 onClose={() => setIsMenuVisible(false)}
             />

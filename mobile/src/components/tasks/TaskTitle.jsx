@@ -1,14 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
 /** The first line of a task's card: its title, a flag for high priority, and `children` (a chip) at the end. */
 export function TaskTitle({ task, children }) {
+    const isCompact = useIsCompact();
     const isCancelled = task.status === 'cancelled';
     return (
-        <Row align="flex-start">
+        <Row align="flex-start" justify="space-between" wrap={isCompact}>
             <Row gap="xs" align="flex-start" style={styles.titleRow}>
                 <Text
                     variant="heading"
@@ -28,7 +30,7 @@ export function TaskTitle({ task, children }) {
 }
 
 const styles = StyleSheet.create({
-    titleRow: { flex: 1 },
+    titleRow: { flexShrink: 1 },
     title: { flexShrink: 1, minWidth: 0 },
     flag: { marginTop: 4 },
 });

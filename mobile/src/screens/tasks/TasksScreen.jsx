@@ -8,7 +8,6 @@ import { NumberStrip } from '../../components/tasks/NumberStrip';
 import { TaskList } from '../../components/tasks/TaskList';
 import { TaskSearchBar } from '../../components/tasks/TaskSearchBar';
 import { TaskSplitView } from '../../components/tasks/TaskSplitView';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTaskCounts } from '../../hooks/useTaskList';
@@ -18,17 +17,16 @@ import { DEFAULT_FILTERS, getScopeOptions, resolveScope } from '../../utils/task
 const DETAIL_PLACEHOLDER = {
     icon: 'clipboard',
     title: 'Choose a task',
-    hint: 'Its steps, files, approvals and history appear here.',
+    hint: 'Its steps, files and history appear here.',
 };
 
 export function TasksScreen({ navigation, route }) {
     const user = useCurrentUser();
     const now = useNow();
-    const isCompact = useIsCompact();
     const [filters, setFilters] = useState(DEFAULT_FILTERS);
     const [searchText, setSearchText] = useState('');
     const [isAttentionActive, setIsAttentionActive] = useState(false);
-    const scopeOptions = getScopeOptions(user, { isCompact });
+    const scopeOptions = getScopeOptions(user);
     const scope = isAttentionActive ? 'attention' : resolveScope(user, route.params?.scope);
     const counts = useTaskCounts(scope).data;
 
