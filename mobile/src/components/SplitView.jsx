@@ -1,16 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/theme';
 import { DetailPaneContext } from '../hooks/useDetailPane';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsWide } from '../hooks/useIsWide';
+import { useListPaneWidth } from '../hooks/useListPaneWidth';
 import { EmptyState } from './EmptyState';
-
-function getListWidth(windowWidth) {
-    return windowWidth >= 1000 ? 400 : 360;
-}
 
 /**
  * Shows `list` beside `detail` in a wide window; `placeholder` holds the EmptyState props for a missing `detail`.
@@ -22,21 +19,19 @@ export function SplitView({ list, detail, placeholder, onCloseDetail }) {
     const isFocused = useIsFocused();
     const insets = useSafeAreaInsets();
     const isWide = useIsWide();
-    const listWidth = getListWidth(useWindowDimensions().width);
+    const listWidth = useListPaneWidth();
     const isListCovered = !isWide && Boolean(detail);
 
     useHardwareBack(isListCovered && isFocused, onCloseDetail);
 
     useLayoutEffect(() => {
-        const tabBarStyle = { width: isWide ? listWidth : '100%', display: isListCovered ? 'none' : 'flex' };
+        const tabBarStyle = { width: listWidth, display: isListCovered ? 'none' : 'flex' };
         navigation.setOptions({ tabBarStyle });
     }, [navigation, isWide, listWidth, isListCovered]);
 
     return (
         <View style={styles.container}>
-            <View
-                style={[isWide ? [styles.listPane, { width: listWidth }] : styles.pane, isListCovered && styles.hidden]}
-            >
+            <View style={[{ width: listWidth }, isWide && styles.listPane, isListCovered && styles.hidden]}>
                 {list}
             </View>
             {(isWide || isListCovered) && (

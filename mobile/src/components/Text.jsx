@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, fonts, typography } from '../constants/theme';
 
 const MAX_FONT_SCALE = 2;
@@ -9,8 +9,19 @@ export function Text({ variant = 'body', color, weight, align, style, ...textPro
     return (
         <NativeText
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[typography[variant], fonts[weight], { color: color ?? defaultColor, textAlign: align }, style]}
+            style={[
+                styles.text,
+                typography[variant],
+                fonts[weight],
+                { color: color ?? defaultColor, textAlign: align },
+                style,
+            ]}
             {...textProps}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    // By default an English sentence that starts with an Arabic or Hebrew name is laid out from right to left.
+    text: { writingDirection: 'ltr' },
+});

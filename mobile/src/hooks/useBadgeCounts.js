@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import * as z from 'zod';
 import { apiClient } from '../api/client';
 import { queryKeys } from '../api/queryKeys';
+import { useTaskCounts } from './useTaskList';
 
 const unreadCountSchema = z.object({ unreadCount: z.number() });
-const taskCountsSchema = z.looseObject({ total: z.number() });
 
 export function useUnreadCount() {
     const { data } = useQuery({
@@ -16,10 +16,5 @@ export function useUnreadCount() {
 }
 
 export function usePendingApprovalCount() {
-    const { data } = useQuery({
-        queryKey: queryKeys.tasks('counts', 'approvals'),
-        queryFn: ({ signal }) =>
-            apiClient.get('/tasks/counts', { params: { scope: 'approvals' }, schema: taskCountsSchema, signal }),
-    });
-    return data?.total ?? 0;
+    return useTaskCounts('approvals').data?.total ?? 0;
 }

@@ -7,6 +7,7 @@ import { Touchable } from '../components/Touchable';
 import { colors, gradients, layout, radii, shadows, spacing } from '../constants/theme';
 import { usePendingApprovalCount } from '../hooks/useBadgeCounts';
 import { useTabBarOffset } from '../hooks/useBottomInset';
+import { useListPaneWidth } from '../hooks/useListPaneWidth';
 import { triggerHaptic } from '../utils/haptics';
 
 const TAB_ICONS = { Tasks: 'clipboard', Calendar: 'calendar', Stats: 'bar-chart-2', Profile: 'user' };
@@ -59,9 +60,13 @@ function ApprovalsTab({ name, isSelected, onPress }) {
     );
 }
 
-/** SplitView narrows or hides the bar through the screen's `tabBarStyle` option. */
+/**
+ * The bar is below the list pane, and keeps that position on tabs without one, so it never moves on a tab change.
+ * SplitView limits the fade to the list pane, or hides the bar, through the `tabBarStyle` option.
+ */
 export function FloatingTabBar({ state, descriptors, navigation }) {
     const paddingBottom = useTabBarOffset();
+    const listPaneWidth = useListPaneWidth();
     const selectedRoute = state.routes[state.index];
     const { tabBarStyle } = descriptors[selectedRoute.key].options;
 
@@ -79,19 +84,21 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
                 colors={gradients.tabBarFade}
                 style={[styles.fade, { height: paddingBottom + layout.tabBarHeight }]}
             />
-            <View role="tablist" aria-label="Main" style={styles.tabs}>
-                <View style={styles.pill} />
-                {state.routes.map((route) => {
-                    const Tab = route.name === 'Approvals' ? ApprovalsTab : IconTab;
-                    return (
-                        <Tab
-                            key={route.key}
-                            name={route.name}
-                            isSelected={route === selectedRoute}
-                            onPress={() => selectTab(route)}
-                        />
-                    );
-                })}
+            <View style={[styles.column, { width: listPaneWidth }]}>
+                <View role="tablist" aria-label="Main" style={styles.tabs}>
+                    <View style={styles.pill} />
+                    {state.routes.map((route) => {
+                        const Tab = route.name === 'Approvals' ? ApprovalsTab : IconTab;
+                        return (
+                            <Tab
+                                key={route.key}
+                                name={route.name}
+                                isSelected={route === selectedRoute}
+                                onPress={() => selectTab(route)}
+                            />
+                        );
+                    })}
+                </View>
             </View>
         </View>
     );
@@ -103,10 +110,9 @@ const styles = StyleSheet.create({
         left: 0,
         bottom: 0,
         width: '100%',
-        alignItems: 'center',
-        paddingHorizontal: spacing.lg,
         pointerEvents: 'box-none',
     },
+    column: { alignItems: 'center', paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
     fade: { position: 'absolute', left: 0, right: 1, bottom: 0, pointerEvents: 'none' },
     tabs: {
         width: '100%',

@@ -72,6 +72,12 @@ test('a link is not opened again by the next sign-in', async () => {
     expect(getCurrentRoute().name).toBe('Tasks');
 });
 
+test('an activation link opened during a session names the current user', async () => {
+    await launchApp({ user: staffUser, url: 'countersign://activate?email=nora%40example.edu&code=ABCD2345' });
+
+    expect(screen.getByRole('heading', { name: 'You are signed in as Lena Fischer' })).toBeOnTheScreen();
+});
+
 test.each([
     { user: adminUser, expectedRoute: 'Users' },
     { user: managerUser, expectedRoute: 'Tasks' },

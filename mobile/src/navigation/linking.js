@@ -1,5 +1,17 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { useSessionStore } from '../api/sessionStore';
+
+const ACTIVATION_PATH_PATTERN = /^\/?activate\b/;
+
+/** The Activate route does not exist during a session, so its link would be ignored without an explanation. */
+function resolvePath(path) {
+    const isSignedIn = useSessionStore.getState().status === 'signedIn';
+    return isSignedIn && ACTIVATION_PATH_PATTERN.test(path) ? '/already-signed-in' : path;
+}
+
 export const linking = {
     prefixes: ['countersign://'],
+    getStateFromPath: (path, config) => getStateFromPath(resolvePath(path), config),
     config: {
         // Puts Home below a linked screen, so that Back has a destination.
         initialRouteName: 'Home',
@@ -33,6 +45,7 @@ export const linking = {
             SignIn: 'sign-in',
             Activate: 'activate',
             ForgotPassword: 'forgot-password',
+            AlreadySignedIn: 'already-signed-in',
             AccountBlocked: 'account',
         },
     },

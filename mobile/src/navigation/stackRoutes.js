@@ -1,6 +1,7 @@
 import { isAdmin } from '@countersign/domain/roles.js';
 import { AccountBlockedScreen } from '../screens/auth/AccountBlockedScreen';
 import { ActivateScreen } from '../screens/auth/ActivateScreen';
+import { AlreadySignedInScreen } from '../screens/auth/AlreadySignedInScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
@@ -17,6 +18,7 @@ const BLOCKED_ROUTES = [{ name: 'AccountBlocked', title: 'Your account', compone
 
 const SIGNED_IN_ROUTES = [
     { name: 'Home', component: HomeTabs },
+    { name: 'AlreadySignedIn', title: 'Set a password', component: AlreadySignedInScreen },
     { name: 'TaskDetail', title: 'Task', component: TaskDetailScreen },
     { name: 'TaskForm', title: 'Task', component: createLazyScreen('TaskFormScreen') },
     { name: 'Notifications', title: 'Notifications', component: createLazyScreen('NotificationsScreen') },
