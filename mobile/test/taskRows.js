@@ -21,7 +21,3 @@ export function createTaskRow(overrides) {
         ...overrides,
     };
 }
-
-export function createPage(items) {
-    return { items, nextCursor: null };
-}

@@ -17,8 +17,10 @@ export const deputyUser = createUser({
     role: 'manager',
 });
 
+export const colleagueUser = createUser({ id: '00000000-0000-4000-8000-000000000005', fullName: 'Tom Becker' });
+
 const PEOPLE = Object.fromEntries(
-    [staffUser, managerUser, adminUser, deputyUser].map((user) => [user.id, { ...user, away: false }]),
+    [staffUser, colleagueUser, managerUser, adminUser, deputyUser].map((user) => [user.id, { ...user, away: false }]),
 );
 
 function buildCommand(actor, input, now = DEFAULT_TIME) {
@@ -37,7 +39,7 @@ export function changePerson(task, user, changes) {
 }
 
 /** One step for `staffUser`, created by `managerUser`, approved by `managerUser` and then `adminUser`. */
-export function buildAssignedTask() {
+export function buildAssignedTask(inputOverrides) {
     const input = {
         title: 'Spring exam timetable',
         description: '',
@@ -46,6 +48,7 @@ export function buildAssignedTask() {
         assigneeIds: [staffUser.id],
         steps: [{ text: 'Collect room availability' }],
         approverIds: [managerUser.id, adminUser.id],
+        ...inputOverrides,
     };
     const { after } = applyCreation({ id: createRandomId(), people: PEOPLE }, buildCommand(managerUser, input));
     return presentTask(after, DEFAULT_TIME);

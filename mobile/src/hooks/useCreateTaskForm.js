@@ -17,6 +17,7 @@ import { useIdempotencyKey } from './useIdempotencyKey';
 import { useKnownPeople } from './useKnownPeople';
 import { useNow } from './useNow';
 import { useCurrentUser } from './useSession';
+import { isRetryableError } from './useTaskMutation';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 const resolver = zodResolver(createTaskSchema.extend({ isPerAssignee: z.boolean() }));
@@ -41,10 +42,6 @@ async function createTasks({ isPerAssignee, ...input }, idempotencyKey) {
     return Promise.all(tasks.map((task) => applyLaterChanges(task, { ...input, assigneeIds: task.assigneeIds })));
 }
 
-function isOutcomeUnknown(error) {
-    return error.status === 0 || error.status >= 500;
-}
-
 /** The state of the form for a new task, or for a copy of `sourceTask`. `onCreated` receives the created tasks. */
 export function useCreateTaskForm({ sourceTask, onCreated }) {
     const user = useCurrentUser();
@@ -62,7 +59,7 @@ export function useCreateTaskForm({ sourceTask, onCreated }) {
             disableGuard();
             onCreated(tasks);
         } catch (error) {
-            if (isOutcomeUnknown(error)) {
+            if (isRetryableError(error)) {
                 setLocks(getRetryLocks(values));
             }
             throw error;

@@ -1,11 +1,11 @@
-import { colleagueUser, createTaskFromInput, updatePerson } from '../../test/formTasks';
+import { colleagueUser, buildAssignedTask, changePerson } from '../../test/taskStates';
 import { adminUser, managerUser, staffUser } from '../../test/users';
 import { getDuplicateValues, matchStepIds } from './taskFormValues';
 
 const NOW = new Date('2027-01-08T10:00:00Z');
 
 describe('getDuplicateValues', () => {
-    const task = createTaskFromInput({ assigneeIds: [staffUser.id, colleagueUser.id] });
+    const task = buildAssignedTask({ assigneeIds: [staffUser.id, colleagueUser.id] });
 
     test('clears a past deadline', () => {
         const pastTask = { ...task, deadline: '2027-01-01T10:00:00.000Z' };
@@ -16,12 +16,12 @@ describe('getDuplicateValues', () => {
         ['is deactivated', { active: false }],
         ['is in another department', { departmentId: 'other-department' }],
     ])('omits an assignee who %s', (_description, changes) => {
-        const { assigneeIds } = getDuplicateValues(updatePerson(task, staffUser, changes), managerUser, NOW);
+        const { assigneeIds } = getDuplicateValues(changePerson(task, staffUser, changes), managerUser, NOW);
         expect(assigneeIds).toEqual([colleagueUser.id]);
     });
 
     test('omits a demoted approver', () => {
-        const { approverIds } = getDuplicateValues(updatePerson(task, adminUser, { role: 'staff' }), managerUser, NOW);
+        const { approverIds } = getDuplicateValues(changePerson(task, adminUser, { role: 'staff' }), managerUser, NOW);
         expect(approverIds).toEqual([managerUser.id]);
     });
 });

@@ -1,10 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { createOptions, PRIORITY_LABELS } from '../../constants/labels';
 import { spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { isRetryableError } from '../../hooks/useTaskMutation';
 import { applyServerErrors } from '../../utils/formErrors';
 import { Button } from '../Button';
 import { DateTimeField } from '../DateTimeField';
@@ -16,6 +17,7 @@ import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
 import { SectionCard } from '../SectionCard';
 import { SelectField } from '../SelectField';
+import { RetryBanner } from '../taskDetail/RetryBanner';
 import { Text } from '../Text';
 import { AssigneesField } from './AssigneesField';
 import { ChainSection } from './ChainSection';
@@ -32,7 +34,6 @@ const OFFLINE_REASON = "You're offline. You can save when the connection is back
 export function TaskForm({ title, taskForm, isNew = false, refusal, notice }) {
     const { form, locks, people, addPeople, saveValues } = taskForm;
     const { control } = form;
-    const { isSubmitting } = useFormState({ control });
     const { today } = useDateFormat();
     const isOnline = useIsOnline();
     const scrollViewRef = useRef(null);
@@ -55,18 +56,18 @@ export function TaskForm({ title, taskForm, isNew = false, refusal, notice }) {
         }
     }
 
-    async function handleValidValues(values) {
-        try {
-            await saveValues(values);
-        } catch (error) {
+    function showSaveError(error) {
+        if (!isRetryableError(error)) {
             applyServerErrors(form, error);
             scrollToError(error.fields);
         }
     }
 
+    const mutation = useMutation({ mutationFn: saveValues, onError: showSaveError });
+
     function submitForm() {
         removeBlankSteps();
-        return form.handleSubmit(handleValidValues, scrollToError)();
+        return form.handleSubmit((values) => mutation.mutate(values), scrollToError)();
     }
 
     const peopleProps = { control, people, onPickPeople: addPeople };
@@ -74,12 +75,13 @@ export function TaskForm({ title, taskForm, isNew = false, refusal, notice }) {
         <>
             {notice}
             <FormError control={control} />
+            <RetryBanner mutation={mutation} onRetry={submitForm} />
             {disabledReason !== null && (
                 <Text variant="caption" align="center" aria-live="polite">
                     {disabledReason}
                 </Text>
             )}
-            <Button label="Save" loading={isSubmitting} disabled={disabledReason !== null} onPress={submitForm} />
+            <Button label="Save" loading={mutation.isPending} disabled={disabledReason !== null} onPress={submitForm} />
         </>
     );
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
-import { createPage, createTaskRow } from '../../../test/taskRows';
+import { createPage } from '../../../test/people';
+import { createTaskRow } from '../../../test/taskRows';
 import { managerUser, staffUser } from '../../../test/users';
 import { ApprovalsScreen } from './ApprovalsScreen';
 

@@ -1,6 +1,6 @@
 import { TASK_REFUSALS } from '@countersign/domain/tasks/refusals.js';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { colleagueUser, createTaskFromInput, markSubmitted, updatePerson } from '../../../test/formTasks';
+import { buildAssignedTask, buildSubmittedTask, decideCurrentStage, changePerson } from '../../../test/taskStates';
 import { createErrorResponse } from '../../../test/mockApi';
 import { renderScreen, setOnline } from '../../../test/renderScreen';
 import { adminUser, managerUser, staffUser } from '../../../test/users';
@@ -8,7 +8,7 @@ import { invalidateAffectedQueries } from '../../api/invalidation';
 import { TaskFormScreen } from './TaskFormScreen';
 
 const NEW_TITLE = 'Summer exam timetable';
-const task = createTaskFromInput({ assigneeIds: [staffUser.id, colleagueUser.id] });
+const task = buildAssignedTask();
 
 /** Returns the bodies of the accepted edits, and `changeRemotely`, which stands for another user's write. */
 async function renderEditForm(initialTask = task) {
@@ -25,13 +25,13 @@ async function renderEditForm(initialTask = task) {
 
     async function changeRemotely(changes) {
         storedTask = { ...storedTask, ...changes, version: storedTask.version + 1 };
-        await act(() => invalidateAffectedQueries('task', task.id));
+        await act(() => invalidateAffectedQueries('task', storedTask.id));
     }
 
     await renderScreen(TaskFormScreen, {
         user: managerUser,
-        params: { taskId: task.id },
-        api: { [`GET /tasks/${task.id}`]: () => storedTask, [`PATCH /tasks/${task.id}`]: handlePatch },
+        params: { taskId: storedTask.id },
+        api: { [`GET /tasks/${storedTask.id}`]: () => storedTask, [`PATCH /tasks/${storedTask.id}`]: handlePatch },
     });
     await screen.findByDisplayValue(task.title);
     return { acceptedEdits, changeRemotely };
@@ -94,7 +94,7 @@ describe('after a conflict', () => {
     test("the next save has the new version and omits the other user's fields", async () => {
         const { acceptedEdits, changeRemotely } = await renderEditForm();
         await typeText('Title', NEW_TITLE);
-        await changeRemotely({ description: 'Include the resits', steps: task.steps.slice(1) });
+        await changeRemotely({ description: 'Include the resits', steps: [] });
         await saveIntoConflict();
 
         await saveForm();
@@ -117,7 +117,7 @@ describe('after a conflict', () => {
         const { acceptedEdits, changeRemotely } = await renderEditForm();
         await typeText('Title', NEW_TITLE);
         await typeText('Step 1', 'Book the rooms');
-        await changeRemotely(markSubmitted(task));
+        await changeRemotely({ status: 'submitted', currentStage: 1 });
         await saveIntoConflict();
 
         await pressButton('Undo these changes');
@@ -149,7 +149,7 @@ describe('after a conflict', () => {
 });
 
 describe('for a submitted task', () => {
-    const submittedTask = markSubmitted(task);
+    const submittedTask = buildSubmittedTask();
 
     test('the steps are locked with the reason', async () => {
         await renderEditForm(submittedTask);
@@ -158,17 +158,21 @@ describe('for a submitted task', () => {
         expect(screen.getByText(TASK_REFUSALS.stepsLocked.message)).toBeOnTheScreen();
     });
 
-    test('only a deactivated assignee can be removed', async () => {
-        await renderEditForm(updatePerson(submittedTask, colleagueUser, { active: false }));
+    test('an active assignee is locked with the reason', async () => {
+        await renderEditForm(submittedTask);
 
-        expect(screen.getByRole('button', { name: `Remove ${colleagueUser.fullName}` })).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: `Remove ${staffUser.fullName}` })).toBeNull();
+        expect(screen.getByText(TASK_REFUSALS.assigneesLocked.message)).toBeOnTheScreen();
+    });
+
+    test('a deactivated assignee can be removed', async () => {
+        await renderEditForm(changePerson(submittedTask, staffUser, { active: false }));
+
+        expect(screen.getByRole('button', { name: `Remove ${staffUser.fullName}` })).toBeOnTheScreen();
     });
 
     test('only a pending approver can be replaced', async () => {
-        const [firstStage, secondStage] = task.stages;
-        const stages = [{ ...firstStage, decision: 'approved' }, secondStage];
-        await renderEditForm({ ...submittedTask, currentStage: 2, stages });
+        await renderEditForm(decideCurrentStage(submittedTask, { decision: 'approved' }));
 
         expect(screen.getByRole('button', { name: `Replace ${adminUser.fullName}` })).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: `Replace ${managerUser.fullName}` })).toBeNull();

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen, setOnline } from '../../../test/renderScreen';
-import { createPage, createTaskRow } from '../../../test/taskRows';
+import { createPage } from '../../../test/people';
+import { createTaskRow } from '../../../test/taskRows';
 import { adminUser, managerUser, staffUser } from '../../../test/users';
 import { TasksScreen } from './TasksScreen';
 
