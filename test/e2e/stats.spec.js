@@ -6,6 +6,7 @@ import { insertPastTask, insertPastTasks } from '../support/taskHistories.js';
 import { approveStage, createApprovedTask, createSubmittedTask, createTask } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
 import { pickDate } from './support/datePicker.js';
+import { getOfflineBanner, restartWithoutApi, STREAM_URL_PATTERN, waitUntilCached } from './support/network.js';
 import { TABLET_WIDTH } from './support/pages.js';
 
 // A Wednesday, so that no test runs across the end of a week or month.
@@ -16,7 +17,7 @@ const LAST_WEEK = '2026-03-03T09:00:00.000Z';
 async function openStats(openApp, user, options) {
     const page = await openApp(user, { ...options, path: 'about:blank', waitForStream: false });
     await page.clock.setSystemTime(NOW);
-    await Promise.all([page.waitForResponse('**/api/events/stream'), page.goto('/stats')]);
+    await Promise.all([page.waitForResponse(STREAM_URL_PATTERN), page.goto('/stats')]);
     return page;
 }
 
@@ -88,12 +89,11 @@ test('a change made behind another tab shows on returning to Stats', async ({ or
 test('the cached figures show after a restart without a server', async ({ organization, openApp }) => {
     await createApprovedTask(organization);
     const page = await openStats(openApp, organization.staff);
-    await expect.poll(() => page.evaluate(() => localStorage.getItem('countersign.cache'))).toContain('completionPct');
+    await waitUntilCached(page, 'completionPct');
 
-    await page.route('**/api/**', (route) => route.abort());
-    await page.reload();
+    await restartWithoutApi(page);
 
-    await expect(page.getByRole('alert', { name: 'Offline' })).toBeVisible();
+    await expect(getOfflineBanner(page)).toBeVisible();
     await expect(getRing(page, 'Completion')).toContainText('100%');
 });
 
@@ -121,7 +121,7 @@ test("the downloaded report's numbers equal the screen's", async ({ server, orga
     const page = await openStats(openApp, organization.admin, { width: TABLET_WIDTH });
 
     const downloadPromise = page.waitForEvent('download');
-    await page.getByRole('button', { name: 'Export CSV' }).click();
+    await page.getByRole('button', { name: 'Export CSV report' }).click();
     const download = await downloadPromise;
 
     const csv = await readFile(await download.path(), 'utf8');
@@ -150,5 +150,5 @@ test('a reversed range gets an error in place of the report', async ({ organizat
     await pickDate(page, 'Last day', '2026-02-20');
 
     await expect(page.getByText('The last day is before the first day.')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Export CSV' })).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Export CSV report' })).toBeHidden();
 });

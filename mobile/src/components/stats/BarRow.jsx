@@ -12,7 +12,9 @@ export function BarRow({ title, description, valueText, progress, color, onPress
         <Touchable aria-label={`${title}: ${valueText}, ${description}`} onPress={onPress} style={styles.row}>
             <Row gap="xs">
                 <View style={styles.labels}>
-                    <Text weight="medium">{title}</Text>
+                    <Text weight="medium" align="left">
+                        {title}
+                    </Text>
                     <Text variant="caption">{description}</Text>
                 </View>
                 <Text variant="heading">{valueText}</Text>

@@ -28,15 +28,19 @@ function getLabelOffset(points, { x, y }) {
 export function OnTimeTrendCard({ trend, selection }) {
     // VictoryLine leaves a gap at a point whose y is null.
     const points = trend.map(({ onTimePct }, index) => ({ x: index, y: onTimePct }));
+    const definedPoints = points.filter(({ y }) => y !== null);
 
     function renderLine(seriesProps) {
+        if (definedPoints.length === 0) {
+            return null;
+        }
         return (
             <>
                 {/* The default group clips at the plot's edge, which would halve the line at 0 and 100. */}
                 <VictoryLine {...seriesProps} data={points} groupComponent={<G />} style={LINE_STYLE} />
                 <VictoryScatter
                     {...seriesProps}
-                    data={points.filter(({ y }) => y !== null)}
+                    data={definedPoints}
                     labels={({ datum }) => String(datum.y)}
                     labelComponent={
                         <VictoryLabel verticalAnchor="middle" dy={({ datum }) => getLabelOffset(points, datum)} />

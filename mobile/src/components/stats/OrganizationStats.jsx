@@ -12,7 +12,7 @@ import { OutcomeCard } from './OutcomeCard';
 import { RangeControls } from './RangeControls';
 import { RankingCard } from './RankingCard';
 import { RateRings, RateRingsSkeleton } from './RateRings';
-import { ReportCard } from './ReportCard';
+import { ReportButton } from './ReportButton';
 import { StatsGrid } from './StatsGrid';
 import { SummaryCard } from './SummaryCard';
 
@@ -42,31 +42,36 @@ export function OrganizationStats() {
     }
 
     return (
-        <StatsGrid>
-            <SummaryCard>
-                <RangeControls
-                    selection={selection}
-                    customRange={customRange}
-                    error={rangeError}
-                    onChangeCustomRange={setCustomRange}
-                />
-                {range && (
-                    <QueryState compact query={query} skeleton={<RateRingsSkeleton />}>
-                        {({ totals }) => (
-                            <RateRings figures={totals} extraTopics={['sharedTask']} onOpenFigure={openFigure} />
-                        )}
-                    </QueryState>
+        <>
+            <StatsGrid>
+                <SummaryCard>
+                    <RangeControls
+                        selection={selection}
+                        customRange={customRange}
+                        error={rangeError}
+                        onChangeCustomRange={setCustomRange}
+                    />
+                    {range && (
+                        <QueryState compact query={query} skeleton={<RateRingsSkeleton />}>
+                            {({ totals }) => (
+                                <RateRings figures={totals} extraTopics={['sharedTask']} onOpenFigure={openFigure} />
+                            )}
+                        </QueryState>
+                    )}
+                </SummaryCard>
+                {stats && (
+                    <OutcomeCard figures={stats.totals} onOpenFigure={openFigure}>
+                        <ReportButton range={range} />
+                    </OutcomeCard>
                 )}
-            </SummaryCard>
+            </StatsGrid>
             {stats && (
-                <>
-                    <OutcomeCard figures={stats.totals} onOpenFigure={openFigure} />
-                    <ReportCard range={range} />
+                <StatsGrid>
                     <DepartmentComparisonCard departments={stats.departments} range={range} />
                     <RankingCard ranking={stats.ranking} onOpenPerson={openPerson} />
                     <ApprovalWaitsCard approvalWaits={stats.approvalWaits} range={range} />
-                </>
+                </StatsGrid>
             )}
-        </StatsGrid>
+        </>
     );
 }

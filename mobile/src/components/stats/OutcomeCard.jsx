@@ -15,7 +15,7 @@ const OUTCOMES = [
 const TOPICS = OUTCOMES.map(({ figure }) => figure);
 
 /** Splits the tasks of a period by what has become of them. */
-export function OutcomeCard({ figures, onOpenFigure }) {
+export function OutcomeCard({ figures, onOpenFigure, children }) {
     return (
         <StatsCard icon="pie-chart" title="Outcomes" caption={formatCount(figures.assigned, 'task')} topics={TOPICS}>
             <StackedBar segments={OUTCOMES.map(({ figure, color }) => ({ value: figures[figure], color }))} />
@@ -30,6 +30,7 @@ export function OutcomeCard({ figures, onOpenFigure }) {
                     />
                 ))}
             </View>
+            {children}
         </StatsCard>
     );
 }

@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { createOptions } from '../../constants/labels';
 import { PERIOD_LABELS } from '../../constants/statsTexts';
 import { DateField } from '../DateField';
+import { Row } from '../Row';
 import { SegmentedControl } from '../SegmentedControl';
 import { PeriodStepper } from './PeriodStepper';
 
@@ -19,12 +21,14 @@ export function RangeControls({ selection, customRange, error, onChangeCustomRan
 
     function renderDateField(field, label) {
         return (
-            <DateField
-                label={label}
-                value={customRange[field]}
-                error={error?.issues.find(({ path }) => path[0] === field)?.message}
-                onChange={(date) => onChangeCustomRange({ ...customRange, [field]: date })}
-            />
+            <View style={styles.dateField}>
+                <DateField
+                    label={label}
+                    value={customRange[field]}
+                    error={error?.issues.find(({ path }) => path[0] === field)?.message}
+                    onChange={(date) => onChangeCustomRange({ ...customRange, [field]: date })}
+                />
+            </View>
         );
     }
 
@@ -38,13 +42,17 @@ export function RangeControls({ selection, customRange, error, onChangeCustomRan
                 onChange={selectOption}
             />
             {customRange ? (
-                <>
+                <Row wrap align="flex-start">
                     {renderDateField('from', 'First day')}
                     {renderDateField('to', 'Last day')}
-                </>
+                </Row>
             ) : (
                 <PeriodStepper selection={selection} />
             )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    dateField: { flexGrow: 1, width: 156 },
+});

@@ -12,6 +12,8 @@ const SERIES = [
     { figure: 'approved', label: FIGURE_TEXTS.approved.label, color: colors.brand, offset: 0.17 },
 ];
 
+const THREE_DIGIT_LABEL_STYLE = { ...CHART_LABEL_STYLE, fontSize: 8 };
+
 function describePeriod({ assigned, approved }) {
     return `${assigned} assigned, ${approved} approved`;
 }
@@ -20,6 +22,7 @@ export function TaskTrendCard({ trend, selection }) {
     const maxCount = Math.max(1, ...trend.map(({ assigned }) => assigned));
     // An even maximum puts the middle grid line on a whole number.
     const maxValue = maxCount + (maxCount % 2);
+    const labelStyle = maxCount < 100 ? CHART_LABEL_STYLE : THREE_DIGIT_LABEL_STYLE;
 
     function renderBars(seriesProps) {
         const columnWidth = (seriesProps.width - seriesProps.padding.left) / trend.length;
@@ -31,7 +34,7 @@ export function TaskTrendCard({ trend, selection }) {
                 labels={({ datum }) => (datum.y > 0 ? String(datum.y) : null)}
                 barWidth={BAR_WIDTH * columnWidth}
                 cornerRadius={{ top: ({ datum }) => (datum.y > 0 ? 4 : 0) }}
-                style={{ data: { fill: color }, labels: CHART_LABEL_STYLE }}
+                style={{ data: { fill: color }, labels: labelStyle }}
             />
         ));
     }

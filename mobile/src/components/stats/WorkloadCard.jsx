@@ -1,14 +1,12 @@
 import { comparePeople } from '@countersign/domain/stats/formulas.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { createOptions } from '../../constants/labels';
-import { layout } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { formatCount } from '../../utils/format';
+import { ActionSheet } from '../ActionSheet';
+import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
 import { Row } from '../Row';
-import { SegmentedControl } from '../SegmentedControl';
 import { ExpandableList } from './ExpandableList';
 import { Legend } from './Legend';
 import { StatsCard } from './StatsCard';
@@ -16,12 +14,33 @@ import { WORKLOAD_SEGMENTS, WorkloadHeadings, WorkloadRow } from './WorkloadRow'
 
 const INITIAL_ROW_COUNT = 30;
 const TOPICS = ['workload', 'overdue', 'submitted', 'sharedTask'];
-const SORT_OPTIONS = createOptions({ workload: 'Open', overdue: 'Overdue', submitted: 'Awaiting', fullName: 'A–Z' });
+const SORT_ORDERS = {
+    workload: { label: 'Most open tasks', icon: 'clipboard' },
+    overdue: { label: 'Most overdue', icon: 'alert-circle' },
+    submitted: { label: 'Most awaiting approval', icon: 'send' },
+    fullName: { label: 'Name', icon: 'user' },
+};
 
 /** Sorts by name, or by the count `sortField` in descending order and then by name. */
 function sortMembers(members, sortField) {
     const compareCounts = (first, second) => (sortField === 'fullName' ? 0 : second[sortField] - first[sortField]);
     return [...members].sort((first, second) => compareCounts(first, second) || comparePeople(first, second));
+}
+
+function SortMenu({ sortField, onChange }) {
+    const [isOpen, setIsOpen] = useState(false);
+    const actions = Object.entries(SORT_ORDERS).map(([field, order]) => ({ ...order, onPress: () => onChange(field) }));
+    return (
+        <Row>
+            <Chip
+                tone="info"
+                trailingIcon="chevron-down"
+                label={`Sort by: ${SORT_ORDERS[sortField].label}`}
+                onPress={() => setIsOpen(true)}
+            />
+            <ActionSheet visible={isOpen} title="Sort by" actions={actions} onClose={() => setIsOpen(false)} />
+        </Row>
+    );
 }
 
 function WorkloadTable({ members }) {
@@ -32,14 +51,7 @@ function WorkloadTable({ members }) {
 
     return (
         <>
-            <SegmentedControl
-                label="Sort by"
-                variant="surface"
-                options={SORT_OPTIONS}
-                value={sortField}
-                onChange={setSortField}
-                style={styles.sortControl}
-            />
+            <SortMenu sortField={sortField} onChange={setSortField} />
             <Row justify="space-between" align="flex-end">
                 <Legend items={WORKLOAD_SEGMENTS} />
                 {isWide && <WorkloadHeadings />}
@@ -64,6 +76,7 @@ export function WorkloadCard({ members }) {
     return (
         <StatsCard
             fullWidth
+            gap="sm"
             icon="users"
             title="Workload"
             caption={formatCount(members.length, 'person', 'people')}
@@ -82,7 +95,3 @@ export function WorkloadCard({ members }) {
         </StatsCard>
     );
 }
-
-const styles = StyleSheet.create({
-    sortControl: { maxWidth: layout.dialogWidth },
-});

@@ -43,7 +43,9 @@ function MemberLabel({ member }) {
         <Row gap="md" style={styles.flexibleCell}>
             <Avatar name={member.fullName} size={36} />
             <View style={styles.flexibleCell}>
-                <Text weight="medium">{getDisplayName(member)}</Text>
+                <Text weight="medium" align="left">
+                    {getDisplayName(member)}
+                </Text>
                 <Text variant="caption">{describeWorkload(member)}</Text>
             </View>
         </Row>

@@ -17,7 +17,7 @@ export function DepartmentWorkloadScreen({ route }) {
     return (
         <ScrollScreen
             wide
-            header={<Header overlap refreshable eyebrow={name && 'Department'} title={name ?? 'Department'} />}
+            header={<Header overlap refreshable titleBelow title={name ?? 'Department'} />}
             onRefresh={refetchActiveStats}
         >
             {range && isAdmin(user) && <DepartmentResults departmentId={departmentId} range={range} />}

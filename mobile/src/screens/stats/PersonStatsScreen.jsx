@@ -12,6 +12,8 @@ import { createOptions } from '../../constants/labels';
 import { usePeriodSelection } from '../../hooks/usePeriodSelection';
 import { refetchActiveStats, usePersonStats } from '../../hooks/useStats';
 
+// A longer name would take more than two lines between the header's buttons on a small phone.
+const MAX_INLINE_TITLE_LENGTH = 24;
 const VIEW_OPTIONS = createOptions({ figures: 'Figures', tasks: 'Tasks' });
 
 /** Route params: `userId`, and optionally the `period` and `date` to start with. */
@@ -31,8 +33,14 @@ export function PersonStatsScreen({ route }) {
         );
     }
 
+    const title = stats?.fullName ?? 'Performance';
     const header = (
-        <Header overlap={view === 'figures'} refreshable title={stats?.fullName ?? 'Performance'}>
+        <Header
+            overlap={view === 'figures'}
+            refreshable
+            title={title}
+            titleBelow={title.length > MAX_INLINE_TITLE_LENGTH}
+        >
             <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         </Header>
     );

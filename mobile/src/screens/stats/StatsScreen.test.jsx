@@ -84,6 +84,15 @@ describe('personal stats', () => {
         expect(line.props.d.match(/[A-Z]/g)).toEqual(['M', 'L', 'M', 'L']);
     });
 
+    // The native path parsers throw on NaN, which a browser only logs.
+    test.each(['Tasks', 'On time, %'])('the chart "%s" has only numeric paths for empty weeks', async (title) => {
+        await renderPersonalStats();
+
+        const paths = layOutChart(title).UNSAFE_getAllByType(Path);
+
+        expect(paths.map(({ props }) => String(props.d)).join(' ')).not.toMatch(/NaN|Infinity|null|undefined/);
+    });
+
     test('stepping back past the chart loads the earlier weeks', async () => {
         await renderPersonalStats({
             handler: createPersonStatsHandler({ '2026-11-23': { assigned: 5, approved: 1 } }),

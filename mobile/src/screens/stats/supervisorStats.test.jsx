@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiError } from '../../api/ApiError';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen, setOnline } from '../../../test/renderScreen';
 import { buildTeamStats, createOrganizationStatsHandler, createPersonStatsHandler } from '../../../test/stats';
 import { adminUser, managerUser, staffUser } from '../../../test/users';
+import { ApiError } from '../../api/ApiError';
 import { shareRemoteFile } from '../../api/files';
 import { DepartmentWorkloadScreen } from './DepartmentWorkloadScreen';
 import { PersonStatsScreen } from './PersonStatsScreen';
@@ -70,7 +70,8 @@ describe.each([390, 1180])('the Team view at %i pt', (width) => {
     });
 
     test('sorts by overdue tasks, then by name', async () => {
-        await pressByRole('tab', 'Overdue');
+        await pressByRole('button', /^Sort by/);
+        await pressByRole('button', 'Most overdue');
 
         expect(await findRowNames(/\d open,/)).toEqual(['Lena Fischer', 'Ada Quist', 'Tom Becker']);
     });
@@ -115,7 +116,7 @@ describe('the Organization view', () => {
     test('shares the report of the selected period', async () => {
         await pressByRole('button', 'Previous month');
 
-        await pressByRole('button', 'Export CSV');
+        await pressByRole('button', 'Export CSV report');
 
         await waitFor(() =>
             expect(shareRemoteFile).toHaveBeenCalledWith('/stats/report', {
@@ -129,13 +130,13 @@ describe('the Organization view', () => {
     test('shows a failed export', async () => {
         shareRemoteFile.mockRejectedValueOnce(new ApiError({ code: 'timeout' }));
 
-        await pressByRole('button', 'Export CSV');
+        await pressByRole('button', 'Export CSV report');
 
         expect(await screen.findByText('The report was not exported')).toBeOnTheScreen();
     });
 
     test('disables the export offline', async () => {
-        const exportButton = await screen.findByRole('button', { name: 'Export CSV' });
+        const exportButton = await screen.findByRole('button', { name: 'Export CSV report' });
 
         setOnline(false);
 

@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { shareReport } from '../../api/stats';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Text } from '../Text';
+
+/** Offers the report of `range` in the share sheet on a phone, and as a download in the browser. */
+export function ReportButton({ range }) {
+    const isOnline = useIsOnline();
+    const { mutate, isPending, error } = useMutation({ mutationFn: shareReport });
+
+    return (
+        <>
+            {error && (
+                <Banner
+                    role="alert"
+                    tone="danger"
+                    icon="alert-circle"
+                    title="The report was not exported"
+                    message={error.message}
+                />
+            )}
+            <Button
+                label="Export CSV report"
+                icon="download"
+                loading={isPending}
+                disabled={!isOnline}
+                onPress={() => mutate(range)}
+            />
+            {!isOnline && (
+                <Text variant="caption" align="center">
+                    Exporting needs a connection.
+                </Text>
+            )}
+        </>
+    );
+}
