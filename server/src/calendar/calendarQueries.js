@@ -1,11 +1,9 @@
 import { getRangeBounds } from '@countersign/domain/periods.js';
 import { buildJsonArraySql, memoizeByArgument } from '../db/modelSql.js';
 import { markPrepared } from '../db/preparedStatements.js';
+import { CLOSED_SORT_KEY_BASE } from '../tasks/conditions.js';
 import { TASK_ROW_COLUMNS_SQL } from '../tasks/taskPages.js';
 import { buildEventsInRangeSql } from './eventQueries.js';
-
-// tasks.sort_key is the deadline in milliseconds for an open task, and this constant minus it for a closed one.
-const CLOSED_SORT_KEY_BASE = 1e14;
 
 const IS_SORT_KEY_IN_RANGE_SQL = `(
     sort_key BETWEEN $firstMs AND $lastMs

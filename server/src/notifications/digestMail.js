@@ -2,7 +2,7 @@ import { formatCount, truncateText } from '@countersign/domain/text.js';
 
 const MAX_SUBJECT_LENGTH = 120;
 const FOOTNOTE =
-    'You get this email when notifications stay unread in the app. To stop it, turn off notifications in your profile.';
+    'You get this email when notifications stay unread in the app. To stop it, turn off “Push and email” in Profile.';
 
 function getTargetLink({ type, targetId }, publicUrl) {
     return type === 'event'

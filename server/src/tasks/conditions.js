@@ -6,3 +6,6 @@ export const IS_OPEN_SQL = `t.status NOT IN ${buildConstantListSql(CLOSED_STATUS
 export const IS_WORKLOAD_SQL = `t.status IN ${buildConstantListSql(WORKLOAD_STATUSES)}`;
 export const IS_OVERDUE_SQL = `(t.deadline < $now AND ${IS_OPEN_SQL})`;
 export const IS_FLAGGED_SQL = `(t.flags <> '[]')`;
+
+/** The `sort_key` of an open task is its deadline in epoch milliseconds. That of a closed task is this minus it. */
+export const CLOSED_SORT_KEY_BASE = 1e14;
