@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { PagedList } from '../PagedList';
 import { SkeletonCards } from '../Skeleton';
 import { Text } from '../Text';
@@ -30,11 +31,12 @@ function renderRow({ item: row }) {
 
 /** The `rows` of buildAgenda for a `period` ('day' or 'week'), with the states of `query`. */
 export function AgendaList({ query, rows, period, ...listProps }) {
+    const isWide = useIsWide();
     const empty = {
         icon: 'coffee',
         title: `A free ${period}`,
         hint: `There are no deadlines or events ${period === 'day' ? 'on this day' : 'in this week'}.`,
-        compact: true,
+        compact: !isWide,
     };
     return (
         <PagedList
