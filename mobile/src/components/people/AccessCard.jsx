@@ -39,15 +39,15 @@ export function AccessCard({ user, style }) {
     const buttonProps = user.active
         ? { variant: 'danger', icon: 'user-x', label: 'Deactivate' }
         : { variant: 'primary', icon: 'user-check', label: 'Reactivate' };
+    const description = user.active
+        ? 'Deactivate an account when its owner leaves. Their tasks and history are kept.'
+        : "This account can't sign in. Reactivating it restores access and clears the flags on its tasks.";
     return (
         <SectionCard icon="shield" title="Access" style={style}>
-            <Text color={colors.textSecondary}>
-                {user.active
-                    ? 'Deactivate an account when its owner leaves. Their tasks and history are kept.'
-                    : "This account can't sign in. Reactivating it restores access and clears the flags on its tasks."}
-            </Text>
-            {mutation.isError && (
+            {mutation.isError ? (
                 <Banner role="alert" tone="danger" icon="alert-circle" message={mutation.error.message} />
+            ) : (
+                <Text color={colors.textSecondary}>{description}</Text>
             )}
             <Button {...buttonProps} loading={mutation.isPending} disabled={!isOnline} onPress={mutation.mutate} />
         </SectionCard>

@@ -1,19 +1,12 @@
 import { useFormState } from 'react-hook-form';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { DISCARD_CONFIRMATION } from '../../hooks/useUnsavedChangesGuard';
 import { confirmAction } from '../../utils/feedback';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Dialog } from '../Dialog';
 import { FormError } from '../FormError';
-
-const DISCARD_CONFIRMATION = {
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    destructive: true,
-};
 
 /** An open Dialog around the fields of `form`. It asks before it closes with unsaved changes. */
 export function FormDialog({ form, title, submitLabel, onSubmit, onClose, children }) {
