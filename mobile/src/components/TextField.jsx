@@ -7,11 +7,27 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
 
+// On phones `rows` is a maximum, so only the browser gets it.
+const AUTO_GROW_PROPS = { multiline: true, ...Platform.select({ web: { rows: 1 } }) };
+
 /**
  * A labelled TextInput. `password` masks the text and adds a reveal button; otherwise `action`
- * (`{ icon, label, onPress }`) is an optional trailing button. Other props go to the TextInput.
+ * (`{ icon, label, onPress }`) is an optional trailing button. `autoGrow` starts one line tall and grows as the text
+ * wraps. Other props go to the TextInput.
  */
-export function TextField({ label, error, hint, icon, action, password, disabled, onBlur, style, ...inputProps }) {
+export function TextField({
+    label,
+    error,
+    hint,
+    icon,
+    action,
+    password,
+    autoGrow,
+    disabled,
+    onBlur,
+    style,
+    ...inputProps
+}) {
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
     const { TextInput } = useSheetComponents();
@@ -42,13 +58,19 @@ export function TextField({ label, error, hint, icon, action, password, disabled
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     editable={!disabled}
+                    {...(autoGrow && AUTO_GROW_PROPS)}
                     placeholderTextColor={colors.textMuted}
                     maxFontSizeMultiplier={2}
                     {...(password && passwordProps)}
                     {...inputProps}
                     onFocus={handleFocus}
                     onBlur={handleBlur}
-                    style={[styles.input, inputProps.multiline && styles.multiline, disabled && styles.disabled]}
+                    style={[
+                        styles.input,
+                        inputProps.multiline && styles.multiline,
+                        autoGrow && styles.autoGrow,
+                        disabled && styles.disabled,
+                    ]}
                 />
                 {trailingAction && <IconButton {...trailingAction} style={styles.action} />}
             </InputFrame>
@@ -70,6 +92,8 @@ const styles = StyleSheet.create({
         color: colors.text,
     },
     multiline: { minHeight: 96, maxHeight: 200, paddingVertical: spacing.md, textAlignVertical: 'top' },
+    // Multiline inputs grow by default on phones.
+    autoGrow: { paddingVertical: spacing.md, ...Platform.select({ web: { fieldSizing: 'content' } }) },
     disabled: { color: colors.textMuted },
     action: { marginRight: -10 },
 });
