@@ -57,7 +57,7 @@ export const FEATURED_TASKS = [
         deadlineDay: 7,
         actions: [
             { hour: -0.7, type: 'create' },
-            { hour: -0.65, type: 'addReference', fileName: 'floor-plan.png' },
+            { hour: -0.7, type: 'addReference', fileName: 'floor-plan.png' },
         ],
     },
     {

@@ -15,7 +15,7 @@ export function IdentityCard({ user }) {
                     <Text variant="subtitle" role="heading" aria-level={2}>
                         {user.fullName}
                     </Text>
-                    <Text variant="caption" selectable>
+                    <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
                         {user.email}
                     </Text>
                 </View>

@@ -8,7 +8,7 @@ function buildConfirmation(unsentTickCount) {
     if (unsentTickCount === 0) {
         return {
             title: 'Sign out?',
-            message: 'Your tasks are removed from this device until you sign in again.',
+            message: 'You will need your password to sign in again.',
             confirmLabel: 'Sign out',
         };
     }
