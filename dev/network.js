@@ -14,7 +14,7 @@ async function probePort(port, host) {
 }
 
 /** Returns `preferredPort` if it is free on `host`, and otherwise any free port. */
-export function findFreePort(preferredPort, host) {
+export function findFreePort(preferredPort = 0, host = LOOPBACK_ADDRESS) {
     return probePort(preferredPort, host).catch(() => probePort(0, host));
 }
 

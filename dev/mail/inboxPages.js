@@ -19,6 +19,7 @@ function renderPage({ head = '', content }) {
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>Countersign mail inbox</title>
+    <link rel="icon" href="data:,">
     ${head}
     <style>${STYLES}</style>
 </head>

@@ -1,15 +1,40 @@
+import { AxiosError, CanceledError } from 'axios';
+
 import { axiosInstance } from '../src/api/http';
 
-class ErrorResponse {
-    constructor(status, error) {
-        this.status = status;
-        this.error = error;
-    }
+export const CREDENTIALS = { sessionId: 'session-1', accessToken: 'access-1', refreshToken: 'refresh-1' };
+
+/**
+ * Replaces the network below axios. `handleRequest({ method, url, body, accessToken, config })` returns or resolves with
+ * `{ status?, body? }`. Returns the list of received requests.
+ */
+export function stubApi(handleRequest) {
+    const requests = [];
+    axiosInstance.defaults.adapter = async (config) => {
+        const request = {
+            method: config.method,
+            url: config.url,
+            body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+            accessToken: config.headers.Authorization?.replace('Bearer ', ''),
+            config,
+        };
+        requests.push(request);
+        const cancellation = new Promise((_resolve, reject) => {
+            config.signal?.addEventListener('abort', () => reject(new CanceledError()));
+        });
+        const { status = 200, body } = await Promise.race([handleRequest(request), cancellation]);
+        return { status, data: body, headers: {}, config };
+    };
+    return requests;
 }
 
-/** A response for mockApi in the API's error format. */
-export function createErrorResponse(status, message, { code = 'error', fields } = {}) {
-    return new ErrorResponse(status, { code, message, fields });
+/** A response in the API's error format. */
+export function createErrorResponse(status, message = 'Refused.', { code = 'error', fields } = {}) {
+    return { status, body: { error: { code, message, fields } } };
+}
+
+export function throwNetworkError() {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
 /**
@@ -20,19 +45,15 @@ export function createErrorResponse(status, message, { code = 'error', fields } 
 export function mockApi(responses) {
     const requests = [];
 
-    axiosInstance.defaults.adapter = async (config) => {
-        const route = `${config.method.toUpperCase()} ${config.url}`;
-        const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    stubApi(async ({ method, url, body, config }) => {
+        const route = `${method.toUpperCase()} ${url}`;
         const request = { route, params: config.params, body, headers: config.headers };
         requests.push(request);
 
         const handler = route in responses ? responses[route] : createErrorResponse(404, `No mock for ${route}`);
         const result = typeof handler === 'function' ? await handler(request) : handler;
-        if (result instanceof ErrorResponse) {
-            return { status: result.status, data: { error: result.error }, headers: {}, config };
-        }
-        return { status: 200, data: result, headers: {}, config };
-    };
+        return result?.body?.error ? result : { body: result };
+    });
 
     return requests;
 }

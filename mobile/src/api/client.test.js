@@ -1,7 +1,8 @@
 import { AxiosError } from 'axios';
 import * as z from 'zod';
 
-import { createDeferred, createErrorResponse, CREDENTIALS, stubApi, throwNetworkError } from '../../test/apiStub';
+import { createDeferred } from '../../test/deferred';
+import { createErrorResponse, CREDENTIALS, stubApi, throwNetworkError } from '../../test/mockApi';
 import { apiClient } from './client';
 import { clearCredentials, getCredentials, saveCredentials } from './credentials';
 import { useSessionStore } from './sessionStore';
@@ -87,7 +88,7 @@ describe('errors', () => {
         ['account_deactivated', 'deactivated'],
         ['forbidden', 'signedIn'],
     ])('a 403 with code %s leaves the session %s', async (code, expectedStatus) => {
-        stubApi(() => createErrorResponse(403, code));
+        stubApi(() => createErrorResponse(403, 'Refused.', { code }));
         await expect(apiClient.get('/tasks')).rejects.toMatchObject({ status: 403 });
         expect(useSessionStore.getState().status).toBe(expectedStatus);
     });

@@ -4,6 +4,7 @@ import { fetch } from 'expo/fetch';
 import { AppState } from 'react-native';
 
 import { getApiUrl } from '../constants/config';
+import { createWatchdog } from '../utils/watchdog';
 
 const HEALTH_CHECK_TIMEOUT_MS = 15_000;
 export const OFFLINE_CHECK_INTERVAL_MS = 5_000;
@@ -17,15 +18,16 @@ export function markServerReachable() {
 }
 
 async function isServerHealthy() {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), HEALTH_CHECK_TIMEOUT_MS);
+    const watchdog = createWatchdog(HEALTH_CHECK_TIMEOUT_MS);
     try {
-        const response = await fetch(`${getApiUrl()}/health`, { signal: controller.signal });
-        return response.ok;
+        const response = await fetch(`${getApiUrl()}/health`, { signal: watchdog.signal });
+        // A captive portal also answers 200, but not with this body.
+        const { status } = await response.json();
+        return status === 'ok';
     } catch {
         return false;
     } finally {
-        clearTimeout(timer);
+        watchdog.stop();
     }
 }
 

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { fetch } from 'expo/fetch';
 
-import { createDeferred } from '../../test/apiStub';
+import { createDeferred } from '../../test/deferred';
 import {
     markServerReachable,
     OFFLINE_CHECK_INTERVAL_MS,
@@ -22,7 +22,7 @@ async function emitNetInfoState(state) {
 }
 
 beforeEach(() => {
-    fetch.mockReset().mockResolvedValue({ ok: true });
+    fetch.mockReset().mockResolvedValue({ json: async () => ({ status: 'ok' }) });
     markServerReachable();
     stopMonitor = startConnectivityMonitor();
 });
@@ -32,6 +32,12 @@ afterEach(() => stopMonitor());
 test('goes offline when the network changes and the server does not answer', async () => {
     fetch.mockRejectedValue(new Error('Network request failed'));
     await emitNetInfoState({ isConnected: false });
+    expect(onlineManager.isOnline()).toBe(false);
+});
+
+test('goes offline behind a captive portal', async () => {
+    fetch.mockResolvedValue({ json: async () => JSON.parse('<h1>Wi-Fi sign-in</h1>') });
+    await emitNetInfoState({ isConnected: true });
     expect(onlineManager.isOnline()).toBe(false);
 });
 
@@ -58,7 +64,7 @@ test('ignores a failed health check that an API response has superseded', async 
     reportRequestFailure();
 
     markServerReachable();
-    healthResponse.resolve({ ok: false });
+    healthResponse.reject(new Error('Network request failed'));
     await jest.advanceTimersByTimeAsync(0);
 
     expect(onlineManager.isOnline()).toBe(true);

@@ -18,17 +18,22 @@ async function readStoredCredentials() {
 }
 
 export async function loadCredentials() {
-    useSessionStore.setState({ credentials: await readStoredCredentials() });
+    const previousCredentials = getCredentials();
+    const credentials = await readStoredCredentials();
+    // A sign-in or sign-out during the read is newer than the value read.
+    if (getCredentials() === previousCredentials) {
+        useSessionStore.setState({ credentials });
+    }
 }
 
 export async function saveCredentials(credentials) {
-    await secureStorage.setItem(STORAGE_KEY, JSON.stringify(credentials));
     useSessionStore.setState({ credentials });
+    await secureStorage.setItem(STORAGE_KEY, JSON.stringify(credentials));
 }
 
 export async function clearCredentials() {
-    await secureStorage.removeItem(STORAGE_KEY);
     useSessionStore.setState({ credentials: null });
+    await secureStorage.removeItem(STORAGE_KEY);
 }
 
 /** Adopts a sign-in, token refresh or sign-out from another browser tab. Returns the stop function. */

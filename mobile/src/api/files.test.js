@@ -1,4 +1,5 @@
-import { createDeferred, createErrorResponse, CREDENTIALS, stubApi } from '../../test/apiStub';
+import { createDeferred } from '../../test/deferred';
+import { createErrorResponse, CREDENTIALS, stubApi } from '../../test/mockApi';
 import { openFile } from '../utils/deviceFiles';
 import { saveCredentials } from './credentials';
 import { openRemoteFile, uploadFile } from './files';
@@ -53,7 +54,7 @@ test('a download opens with its bytes, name and type', async () => {
 });
 
 test("a refused download reports the server's message", async () => {
-    const { status, body } = createErrorResponse(404, 'not_found', 'This file was removed.');
+    const { status, body } = createErrorResponse(404, 'This file was removed.');
     stubApi(() => ({ status, body: new TextEncoder().encode(JSON.stringify(body)) }));
     await expect(openRemoteFile('/attachments/1/content', FILE_DETAILS)).rejects.toThrow('This file was removed.');
 });

@@ -1,7 +1,8 @@
 import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
 import { fetch } from 'expo/fetch';
 
-import { createDeferred, CREDENTIALS, stubApi } from '../../test/apiStub';
+import { createDeferred } from '../../test/deferred';
+import { CREDENTIALS, stubApi } from '../../test/mockApi';
 import { saveCredentials } from './credentials';
 import { MIN_BATCH_INTERVAL_MS } from './invalidation';
 import { POLL_INTERVAL_MS, startLiveUpdates } from './liveUpdates';

@@ -71,6 +71,7 @@ async function restoreSession() {
 export function startSessionManager() {
     const unsubscribe = useSessionStore.subscribe(handleSessionChange);
     const stopWatchingCredentials = watchStoredCredentials();
+    deleteDownloadedFiles();
     restoreSession();
     return () => {
         unsubscribe();

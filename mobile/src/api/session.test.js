@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createDeferred, createErrorResponse, stubApi, throwNetworkError } from '../../test/apiStub';
+import { createDeferred } from '../../test/deferred';
+import { createErrorResponse, stubApi, throwNetworkError } from '../../test/mockApi';
 import { createUser } from '../../test/users';
 import { apiClient } from './client';
 import { clearCredentials, getCredentials } from './credentials';
@@ -109,7 +110,7 @@ describe('a signed-in session', () => {
     });
 
     test('loses its cached data on deactivation', async () => {
-        stubAccount(() => createErrorResponse(403, 'account_deactivated'));
+        stubAccount(() => createErrorResponse(403, 'Deactivated.', { code: 'account_deactivated' }));
         await expect(apiClient.get('/tasks')).rejects.toMatchObject({ status: 403 });
         expect(await readDeviceStorage()).not.toContain('Confidential');
     });

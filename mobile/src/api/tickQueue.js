@@ -1,6 +1,6 @@
+import { stepResponseSchema } from '@countersign/domain/tasks/responseSchemas.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import * as z from 'zod';
 import { create } from 'zustand';
 
 import { subscribeToOtherTabs } from '../utils/browserTabs';
@@ -15,8 +15,6 @@ import { selectSignedInUserId, useSessionStore } from './sessionStore';
 const STORAGE_KEY = 'countersign.ticks';
 const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 422];
 export const RETRY_INTERVAL_MS = 5_000;
-
-const stepSchema = z.looseObject({ id: z.string(), done: z.boolean() });
 
 /** `ticks` holds the unsent `{ id, userId, taskId, stepId, stepText, done, tickedAt }` records, oldest first. */
 export const useTickStore = create(() => ({ ticks: [] }));
@@ -38,12 +36,18 @@ function saveTicks(ticks) {
     });
 }
 
-/** Ticks outlive an expired session, so that the same user can still send them. Another user's are not loaded. */
+/** Ticks outlive an expired session, so that the same user can still send them. Another user's are deleted. */
 async function loadTicks() {
     const storedTicks = await AsyncStorage.getItem(STORAGE_KEY)
         .then(JSON.parse)
         .catch(() => null);
-    useTickStore.setState({ ticks: (storedTicks ?? []).filter((tick) => tick.userId === getSignedInUserId()) });
+    const ticks = storedTicks ?? [];
+    const userId = getSignedInUserId();
+    if (userId && ticks.some((tick) => tick.userId !== userId)) {
+        clearTicks();
+    } else {
+        useTickStore.setState({ ticks });
+    }
 }
 
 function removeTick({ id }) {
@@ -58,7 +62,7 @@ async function writeStepToCache(taskId, savedStep) {
     const queryKey = queryKeys.task(taskId);
     // A refetch that started before the write would restore the previous value.
     await queryClient.cancelQueries({ queryKey, exact: true });
-    const replaceStep = (step) => (step.id === savedStep.id ? { ...step, ...savedStep } : step);
+    const replaceStep = (step) => (step.id === savedStep.id ? savedStep : step);
     queryClient.setQueryData(queryKey, (task) => task && { ...task, steps: task.steps.map(replaceStep) });
 }
 
@@ -69,7 +73,11 @@ function isRefusal(error) {
 /** Removes `tick` from the queue once the server accepts or refuses it. Rejects if it must be sent again. */
 async function sendTick(tick) {
     try {
-        const savedStep = await apiClient.patch(`/steps/${tick.stepId}`, { done: tick.done }, { schema: stepSchema });
+        const savedStep = await apiClient.patch(
+            `/steps/${tick.stepId}`,
+            { done: tick.done },
+            { schema: stepResponseSchema },
+        );
         await writeStepToCache(tick.taskId, savedStep);
     } catch (error) {
         if (!isRefusal(error)) {
