@@ -5,8 +5,9 @@ import { DEMO_EMAIL_DOMAIN, DEMO_PASSWORD } from '../../dev/demo/logins.js';
 import { exportApp, getBuildDirectory } from './support/builds.js';
 
 const EXPORT_TIMEOUT_MS = 20 * 60_000;
-const RELEASE_BUILD = 'release';
+const BUILD_NAME = 'release';
 const DEV_MARKERS = [DEMO_PASSWORD, DEMO_EMAIL_DOMAIN, 'pushRecord'];
+const FONT_NAMES = ['Feather', 'Poppins-Bold', 'Poppins-Medium', 'Poppins-Regular', 'Poppins-SemiBold'];
 // Source paths are relative to the workspace root.
 const DEV_SOURCE_PATTERN = /^\/(dev|test|mobile\/test|node_modules\/expo-notifications)\//;
 
@@ -16,47 +17,48 @@ function readBundleFiles(buildName, platform, extension) {
     return fileNames.map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'));
 }
 
+function readSourcePaths(platform) {
+    return readBundleFiles(BUILD_NAME, platform, '.map').flatMap((sourceMap) => JSON.parse(sourceMap).sources);
+}
+
 function findDevMarkers(buildName, platform) {
     const code = readBundleFiles(buildName, platform, '.js').join('\n');
     return DEV_MARKERS.filter((marker) => code.includes(marker));
 }
 
-test.beforeAll(async () => {
-    test.setTimeout(EXPORT_TIMEOUT_MS);
-    await exportApp({
-        appEntry: 'production',
-        outputDirectory: getBuildDirectory(RELEASE_BUILD),
-        cliArguments: ['--platform', 'all', '--no-bytecode', '--source-maps'],
+function describeRelease(platform) {
+    test.beforeAll(async () => {
+        test.setTimeout(EXPORT_TIMEOUT_MS);
+        await exportApp({
+            appEntry: 'production',
+            outputDirectory: getBuildDirectory(BUILD_NAME),
+            cliArguments: ['--platform', platform, '--no-bytecode', '--source-maps'],
+        });
     });
-});
 
-test('the dev bundle contains every marker that the other tests search for', () => {
-    expect(findDevMarkers('dev', 'web')).toEqual(DEV_MARKERS);
-});
-
-for (const platform of ['web', 'android', 'ios']) {
-    test(`the ${platform} release contains no module from dev/`, () => {
-        const sources = readBundleFiles(RELEASE_BUILD, platform, '.map').flatMap((map) => JSON.parse(map).sources);
+    test('contains no module from dev/', () => {
+        const sources = readSourcePaths(platform);
 
         expect(sources).toContain('/mobile/App.js');
         expect(sources.filter((source) => DEV_SOURCE_PATTERN.test(source))).toEqual([]);
     });
 
-    test(`the ${platform} release contains no demo login or push record`, () => {
-        expect(findDevMarkers(RELEASE_BUILD, platform)).toEqual([]);
+    test('contains no demo login or push record', () => {
+        expect(findDevMarkers(BUILD_NAME, platform)).toEqual([]);
+    });
+
+    test('contains only the fonts in use', () => {
+        const fontPaths = readSourcePaths(platform).filter((source) => source.endsWith('.ttf'));
+
+        expect(fontPaths.map((fontPath) => path.basename(fontPath, '.ttf')).sort()).toEqual(FONT_NAMES);
     });
 }
 
-test('the release contains only the fonts in use', () => {
-    const filePaths = readdirSync(getBuildDirectory(RELEASE_BUILD), { recursive: true });
-    const fontPaths = filePaths.filter((filePath) => filePath.endsWith('.ttf'));
-    const fontNames = fontPaths.map((fontPath) => path.basename(fontPath).split('.')[0]);
+test.describe('the web release', () => describeRelease('web'));
+// A first export for a phone takes minutes, so these run in `npm run test:phones` instead of `npm test`.
+test.describe('the Android release', { tag: '@phones' }, () => describeRelease('android'));
+test.describe('the iOS release', { tag: '@phones' }, () => describeRelease('ios'));
 
-    expect(fontNames.sort()).toEqual([
-        'Feather',
-        'Poppins-Bold',
-        'Poppins-Medium',
-        'Poppins-Regular',
-        'Poppins-SemiBold',
-    ]);
+test('the dev bundle contains every marker that the release tests search for', () => {
+    expect(findDevMarkers('dev', 'web')).toEqual(DEV_MARKERS);
 });

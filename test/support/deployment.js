@@ -1,9 +1,10 @@
+import { findFreePort } from '../../dev/network.js';
 import { parseConfig } from '../../server/src/config.js';
 import { createContext } from '../../server/src/context.js';
 import { createApiClient } from './apiClient.js';
 import { createTestClock } from './clock.js';
 import { createTestEnvironment } from './environment.js';
-import { findFreePort, startServerProcess } from './processes.js';
+import { startServerProcess } from './processes.js';
 
 /**
  * A migrated database on which `startProcess` runs the production entry point, always on the same port.

@@ -6,17 +6,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { findFreePort } from '../../dev/network.js';
 
 export const SERVER_MAIN_PATH = fileURLToPath(new URL('../../server/src/main.js', import.meta.url));
 const POLL_INTERVAL_MS = 50;
-
-export async function findFreePort() {
-    const server = net.createServer().listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    const { port } = server.address();
-    await once(server.close(), 'close');
-    return port;
-}
 
 export async function waitUntil(isMet, description, timeoutMs = 60_000) {
     const deadline = Date.now() + timeoutMs;

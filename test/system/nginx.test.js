@@ -3,9 +3,10 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect, onTestFinished } from 'vitest';
+import { findFreePort } from '../../dev/network.js';
 import { createApiClient } from '../support/apiClient.js';
 import { test } from '../support/apiTest.js';
-import { findFreePort, startListeningProcess } from '../support/processes.js';
+import { startListeningProcess } from '../support/processes.js';
 import { createStartedTask, createTask, PDF_BYTES, sendUpload } from '../support/tasks.js';
 
 const HAS_NGINX = spawnSync('nginx', ['-v']).status === 0;

@@ -2,8 +2,9 @@ import { execFile } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../../dev/network.js';
 import { createTestEnvironment } from '../support/environment.js';
-import { findFreePort, SERVER_MAIN_PATH, startServerProcess } from '../support/processes.js';
+import { SERVER_MAIN_PATH, startServerProcess } from '../support/processes.js';
 
 async function createSettings(overrides) {
     const environment = await createTestEnvironment(overrides);

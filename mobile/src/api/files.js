@@ -39,9 +39,7 @@ function transferFile({ signal, onProgress, ...request }) {
 
 /** Posts `formData`. `options`: `schema`, `idempotencyKey`, `signal`, `onProgress(fraction)`. */
 export function uploadFile(url, formData, options) {
-    // React Native needs the explicit type. In a browser axios removes it, so that the browser adds the boundary.
-    const headers = { 'Content-Type': 'multipart/form-data' };
-    return transferFile({ ...options, method: 'post', url, data: formData, headers });
+    return transferFile({ ...options, method: 'post', url, data: formData });
 }
 
 /** Resolves with the response as a Uint8Array. `options`: `params`, `signal`, `onProgress(fraction)`. */
