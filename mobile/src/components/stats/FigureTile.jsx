@@ -28,6 +28,6 @@ export function FigureTile({ label, value, icon, tone, variant = 'title', onPres
 }
 
 const styles = StyleSheet.create({
-    tile: { flex: 1, padding: spacing.md, borderRadius: radii.banner },
+    tile: { flex: 1, justifyContent: 'space-between', padding: spacing.md, borderRadius: radii.banner },
     value: { flex: 1 },
 });
