@@ -1,7 +1,5 @@
 // Reads a person's tasks through the `task_assignees` row `a`, at a cost that is independent of other people's tasks.
-
-// The sort key of an open task is its deadline in epoch milliseconds. That of a closed task is this base minus it.
-const CLOSED_SORT_KEY_BASE = 1e14;
+import { CLOSED_SORT_KEY_BASE } from '../tasks/conditions.js';
 
 export const IS_OPEN_ASSIGNMENT_SQL = `a.sort_key < ${CLOSED_SORT_KEY_BASE / 2}`;
 
