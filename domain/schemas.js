@@ -15,7 +15,10 @@ function isSupportedYear(isoString) {
     return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
-/** Trimmed user text. `label` starts a sentence ("The title"). Lengths are counted in code points. */
+/**
+ * Trimmed user text. `label` starts a sentence ("The title"). Lengths are counted in code points.
+ * Text longer than `max` skips all later checks, whose cost may grow faster than its length.
+ */
 export function createTextSchema(label, { min = 0, max }) {
     const requiredMessage = `${label} is required.`;
     const tooShortMessage = min === 1 ? requiredMessage : `${label} needs at least ${min} characters.`;
@@ -23,7 +26,10 @@ export function createTextSchema(label, { min = 0, max }) {
         .string({ error: (issue) => (issue.input === undefined ? requiredMessage : `${label} must be text.`) })
         .trim()
         .refine((text) => [...text].length >= min, tooShortMessage)
-        .refine((text) => [...text].length <= max, `${label} can have at most ${max} characters.`)
+        .refine((text) => [...text].length <= max, {
+            error: `${label} can have at most ${max} characters.`,
+            abort: true,
+        })
         .refine((text) => !UNSTORABLE_CHARACTER.test(text), `${label} contains a character that can't be saved.`)
         .meta({ minLength: min, maxLength: max });
 }

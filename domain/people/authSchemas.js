@@ -10,6 +10,8 @@ export const ACCOUNT_LIMITS = {
 };
 
 const { maxEmailLength, minPasswordLength, maxPasswordLength } = ACCOUNT_LIMITS;
+// Unicode normalization takes quadratic time. A decomposed password is at most a few times as long as its limit.
+const MAX_ENTERED_PASSWORD_LENGTH = 8 * maxPasswordLength;
 const EMAIL_REQUIRED_MESSAGE = 'Enter an email address.';
 const EMAIL_FORMAT_MESSAGE = 'Enter an email address such as name@university.edu.';
 const CODE_REQUIRED_MESSAGE = 'Enter the code from the email.';
@@ -39,9 +41,13 @@ function createRequiredStringSchema(message) {
     return z.string(message).min(1, message);
 }
 
+function createEnteredPasswordSchema(requiredMessage) {
+    return createRequiredStringSchema(requiredMessage).max(MAX_ENTERED_PASSWORD_LENGTH, 'This password is too long.');
+}
+
 export const loginSchema = z.object({
     email: emailSchema,
-    password: createRequiredStringSchema('Enter your password.'),
+    password: createEnteredPasswordSchema('Enter your password.'),
 });
 
 export const forgotPasswordSchema = z.object({ email: emailSchema });
@@ -49,7 +55,7 @@ export const forgotPasswordSchema = z.object({ email: emailSchema });
 export const setPasswordSchema = z.object({ email: emailSchema, code: codeSchema, password: newPasswordSchema });
 
 export const changePasswordSchema = z.object({
-    currentPassword: createRequiredStringSchema('Enter your current password.'),
+    currentPassword: createEnteredPasswordSchema('Enter your current password.'),
     newPassword: newPasswordSchema,
 });
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { emailSchema, newPasswordSchema } from './authSchemas.js';
+import { changePasswordSchema, emailSchema, loginSchema, newPasswordSchema } from './authSchemas.js';
 
 describe('newPasswordSchema', () => {
     test.for([
@@ -23,5 +23,18 @@ describe('emailSchema', () => {
 
     test.for(['nora', 'a@x.example, b@x.example', 'a@x.example\nBcc: b@x.example'])('refuses %j', (email) => {
         expect(emailSchema.safeParse(email).success).toBe(false);
+    });
+});
+
+describe.for([
+    ['loginSchema', loginSchema.shape.password],
+    ['changePasswordSchema', changePasswordSchema.shape.currentPassword],
+])('the entered password of %s', ([, schema]) => {
+    test('may be the decomposed form of the longest password', () => {
+        expect(schema.safeParse('한'.repeat(128).normalize('NFD')).success).toBe(true);
+    });
+
+    test('is refused if it is too long to normalize', () => {
+        expect(schema.safeParse('\u0301'.repeat(2000)).success).toBe(false);
     });
 });

@@ -1,11 +1,14 @@
 import { DomainError } from '@countersign/domain/errors.js';
 import { IMPORT_HEADINGS, IMPORT_LIMITS, IMPORT_REFUSALS } from '@countersign/domain/people/importSchemas.js';
+import { truncateText } from '@countersign/domain/text.js';
 import { CsvError, parse } from 'csv-parse/sync';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const FIELDS = Object.keys(IMPORT_HEADINGS);
 const MAX_HEADER_LINE_NUMBER = 50;
 const MAX_HEADER_LENGTH = 10_000;
+// Longer than any valid cell. Bounds Unicode normalization, which takes quadratic time.
+export const MAX_CELL_LENGTH = 300;
 // Bounds the work for rows of empty cells, which don't count towards the row limit.
 const MAX_RECORD_COUNT = 3 * IMPORT_LIMITS.maxRowCount;
 const PARSER_OPTIONS = {
@@ -94,6 +97,10 @@ function parseRows(lines, { lineIndex, delimiter }) {
     }
 }
 
+function getCellText(cells, { columnFields }, field) {
+    return truncateText(cells[columnFields.indexOf(field)] ?? '', MAX_CELL_LENGTH);
+}
+
 /** Returns the `records` of `planImport`, or throws a DomainError that says why the file can't be read. */
 export function parseUserCsv(bytes) {
     const text = decodeText(bytes);
@@ -113,6 +120,6 @@ export function parseUserCsv(bytes) {
     return dataRows.map(({ cells, rowNumber }) => ({
         rowNumber,
         hasExtraCells: cells.slice(header.columnFields.length).some(Boolean),
-        ...Object.fromEntries(FIELDS.map((field) => [field, cells[header.columnFields.indexOf(field)] ?? ''])),
+        ...Object.fromEntries(FIELDS.map((field) => [field, getCellText(cells, header, field)])),
     }));
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { planImport } from '@countersign/domain/people/importPlan.js';
 import { describe, expect, test } from 'vitest';
-import { parseUserCsv } from './csvFile.js';
+import { MAX_CELL_LENGTH, parseUserCsv } from './csvFile.js';
 
 const HEADER = 'Name,Email,Role,Department\n';
 const CLEAN_ROWS = [
@@ -78,4 +78,10 @@ describe('parseUserCsv', () => {
     ])('names the cause for %s', ([, text, expectedMessage]) => {
         expect(() => parseText(text)).toThrow(expectedMessage);
     });
+});
+
+test('a cell that is longer than any valid one is truncated', () => {
+    const [{ fullName }] = parseText(`${HEADER}${'x'.repeat(100_000)},nora@university.example,,`);
+
+    expect(fullName).toHaveLength(MAX_CELL_LENGTH);
 });
