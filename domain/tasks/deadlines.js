@@ -1,4 +1,5 @@
 import { assertAllowed, createFieldError, DomainError } from '../errors.js';
+import { isAssignee } from './access.js';
 import { logActivity } from './activity.js';
 import { checkDecideExtension, checkRequestExtension } from './guards.js';
 import { TASK_REFUSALS } from './refusals.js';
@@ -9,6 +10,27 @@ export function checkFutureDeadline(deadline, now) {
     }
     const message = 'Choose a deadline in the future.';
     return { kind: 'invalid', code: 'deadline_in_past', message, fields: { deadline: message } };
+}
+
+function isPostponement({ action, details }) {
+    if (action === 'edited') {
+        return details.changes.some(({ field, from, to }) => field === 'deadline' && to > from);
+    }
+    return action === 'extension_granted';
+}
+
+/** Throws if the edit gives `actor` more time, directly or by returning them to a task that they left and postponed. */
+export function assertOwnDeadlineKept(task, editedTask, actor) {
+    if (editedTask.deadline > task.deadline && (isAssignee(task, actor) || isAssignee(editedTask, actor))) {
+        const message = "You can't postpone your own deadline. Ask for more time instead.";
+        throw createFieldError('deadline', 'own_deadline', message);
+    }
+    const isReturning =
+        task.formerAssigneeIds.includes(actor.id) && !isAssignee(task, actor) && isAssignee(editedTask, actor);
+    if (isReturning && task.activity.some((entry) => entry.actorId === actor.id && isPostponement(entry))) {
+        const message = "You postponed this deadline, so you can't take the task back.";
+        throw createFieldError('assigneeIds', 'own_deadline', message);
+    }
 }
 
 export function requestExtension(task, command) {

@@ -1,11 +1,11 @@
-import { assertAllowed, createFieldError, DomainError } from '../errors.js';
+import { assertAllowed, DomainError } from '../errors.js';
 import { checkAccessLevel } from '../roles.js';
-import { canActAsCreator, getReplaceableAssigneeIds, isAssignee } from './access.js';
+import { canActAsCreator, getReplaceableAssigneeIds } from './access.js';
 import { logActivity, moveToStatus } from './activity.js';
 import { isReplacement, setAssignees } from './assignees.js';
 import { assertValidChain, setApprovers } from './chain.js';
 import { describeChanges } from './changes.js';
-import { checkFutureDeadline } from './deadlines.js';
+import { assertOwnDeadlineKept, checkFutureDeadline } from './deadlines.js';
 import { checkEdit, checkReplaceAssignee, checkVersion } from './guards.js';
 import { TASK_REFUSALS } from './refusals.js';
 import { setSteps } from './steps.js';
@@ -81,9 +81,6 @@ export function editTask(task, command) {
     if (!isFullEditor) {
         assertOnlyReplacement(task, editedTask, changes, actor);
     }
-    if (editedTask.deadline > task.deadline && (isAssignee(task, actor) || isAssignee(editedTask, actor))) {
-        const message = "You can't postpone your own deadline. Ask for more time instead.";
-        throw createFieldError('deadline', 'own_deadline', message);
-    }
+    assertOwnDeadlineKept(task, editedTask, actor);
     return changes.length === 0 ? task : logActivity(editedTask, command, { action: 'edited', details: { changes } });
 }

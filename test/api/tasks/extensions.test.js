@@ -116,4 +116,32 @@ describe('a creator who is an assignee', () => {
 
         expect(body.deadline).toBe(shiftDeadline(task, 2));
     });
+
+    test('cannot return to a task that they left and postponed', async ({ organization }) => {
+        const { manager, staff } = organization;
+        const { body: task } = await sendEdit(manager, await createOwnTask(organization), { assigneeIds: [staff.id] });
+        const postponedTask = await requireSuccess(sendEdit(manager, task, { deadline: shiftDeadline(task, 7) }));
+
+        const response = await sendEdit(manager, postponedTask, { assigneeIds: [manager.id] });
+
+        expect(response).toMatchObject(buildRefusal(422, 'own_deadline'));
+    });
+
+    test('cannot return to a task that they left to grant their own request', async ({ organization }) => {
+        const { manager, staff } = organization;
+        const { body: task } = await sendRequest(manager, await createOwnTask(organization));
+        await sendEdit(manager, task, { assigneeIds: [staff.id] });
+        const postponedTask = await requireSuccess(sendAnswer(manager, task, 'granted'));
+
+        const response = await sendEdit(manager, postponedTask, { assigneeIds: [manager.id] });
+
+        expect(response).toMatchObject(buildRefusal(422, 'own_deadline'));
+    });
+
+    test('can return to a task whose deadline they did not postpone', async ({ organization }) => {
+        const { manager, staff } = organization;
+        const { body: task } = await sendEdit(manager, await createOwnTask(organization), { assigneeIds: [staff.id] });
+
+        expect((await sendEdit(manager, task, { assigneeIds: [manager.id] })).status).toBe(200);
+    });
 });
