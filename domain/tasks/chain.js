@@ -3,7 +3,7 @@ import { hasProfile, isActiveManager } from '../roles.js';
 import { wasEverAssignee } from './access.js';
 import { TASK_REFUSALS } from './refusals.js';
 import { createStage, reassignStage } from './stages.js';
-import { getChainUserIds, isPending, wasEverSubmitted } from './state.js';
+import { getChainUserIds, getNamedApproverId, isPending, wasEverSubmitted } from './state.js';
 
 function createChainError(code, message) {
     return createFieldError('approverIds', code, message);
@@ -14,7 +14,8 @@ function assertEligibleApprover(task, approverId, actor) {
     if (!person || !isActiveManager(person) || !hasProfile(person)) {
         throw createChainError('approver_ineligible', 'Approvers must be active managers or administrators.');
     }
-    if (wasEverSubmitted(task) && approverId === actor.id && !getChainUserIds(task.stages).includes(actor.id)) {
+    const isActorNamed = task.stages.map(getNamedApproverId).includes(actor.id);
+    if (wasEverSubmitted(task) && approverId === actor.id && !isActorNamed) {
         throw createChainError('approver_is_editor', "You can't add yourself once the task has been submitted.");
     }
 }

@@ -173,3 +173,13 @@ test('an admin acts as creator while the creator is away', async ({ server, orga
 
     expect((await tasks.sendEdit(organization.admin, task, { title: 'Edited by the admin' })).status).toBe(200);
 });
+
+test('an editor who holds a stage as deputy cannot add themselves to the chain', async ({ server, organization }) => {
+    const { manager, approver, admin, deputy } = organization;
+    await setCover(server, approver, manager);
+    const task = await submitToApprover(organization);
+
+    const response = await tasks.sendEdit(manager, task, { approverIds: [deputy.id, admin.id, manager.id] });
+
+    expect(response).toMatchObject(buildRefusal(422, 'approver_is_editor'));
+});
