@@ -12,6 +12,8 @@ const FLAG_DESCRIPTIONS = {
 
 export const FLAG_REASONS = Object.keys(FLAG_DESCRIPTIONS);
 
+const APPROVER_REASONS = { deactivatedReason: 'approver_deactivated', demotedReason: 'approver_demoted' };
+
 function getManagerFlags(person, { deactivatedReason, demotedReason }) {
     if (!person.active) return [{ reason: deactivatedReason, userId: person.id }];
     return canManage(person) ? [] : [{ reason: demotedReason, userId: person.id }];
@@ -24,8 +26,7 @@ function getCreatorFlags(task) {
 
 function getStageFlags(task, stage) {
     const approver = task.people[stage.approverId];
-    const reasons = { deactivatedReason: 'approver_deactivated', demotedReason: 'approver_demoted' };
-    const flags = getManagerFlags(approver, reasons);
+    const flags = getManagerFlags(approver, APPROVER_REASONS);
     const isUncovered = flags.length === 0 && stage === getCurrentStage(task) && approver.away;
     return isUncovered ? [{ reason: 'approver_away', userId: approver.id }] : flags;
 }
@@ -41,6 +42,15 @@ export function deriveFlags(task) {
         ...getCreatorFlags(task),
         ...task.stages.filter(isPending).flatMap((stage) => getStageFlags(task, stage)),
     ];
+}
+
+/** The current stage, or null if there is none or `task.flags` say that its approver cannot decide. */
+export function getDecidableStage(task) {
+    const stage = getCurrentStage(task);
+    const isBlocked = task.flags.some(
+        ({ reason, userId }) => userId === stage?.approverId && Object.values(APPROVER_REASONS).includes(reason),
+    );
+    return isBlocked ? null : stage;
 }
 
 /** The members of `flags` that are not in `otherFlags`. */

@@ -2,9 +2,9 @@
 import { formatTimestamp } from '../periods.js';
 import { isActiveManager, isAdmin } from '../roles.js';
 import { truncateText } from '../text.js';
-import { canDecideExtension, isAvailableManager, isTaskSupervisor } from './access.js';
+import { canDecideExtension, canSeeTask, isAvailableManager, isTaskSupervisor } from './access.js';
 import { diffIds } from './assignees.js';
-import { describeFlag, subtractFlags } from './flags.js';
+import { describeFlag, getDecidableStage, subtractFlags } from './flags.js';
 import { getChainUserIds, getCurrentStage, isOpen, isPending, wasEverSubmitted } from './state.js';
 
 const MAX_BODY_LENGTH = 300;
@@ -16,8 +16,8 @@ function selectResponsibleIds(task, people, canAct) {
 }
 
 function draftApprovalNotices({ before, after, formatTime }) {
-    const stage = getCurrentStage(after);
-    const previousStage = before && getCurrentStage(before);
+    const stage = getDecidableStage(after);
+    const previousStage = before && getDecidableStage(before);
     if (!stage || (stage.id === previousStage?.id && stage.approverId === previousStage.approverId)) {
         return [];
     }
@@ -43,7 +43,13 @@ function draftReplacementNotices({ before, after }) {
         return [];
     }
     const { removedIds } = diffIds(getChainUserIds(before.stages.filter(isPending)), getChainUserIds(after.stages));
-    return [{ userIds: removedIds, title: 'Your approval is no longer needed', detail: 'Someone else will decide.' }];
+    const deferredIds = getChainUserIds(after.stages.slice(after.currentStage)).filter(
+        (id) => id === getCurrentStage(before)?.approverId,
+    );
+    return [
+        { userIds: removedIds, title: 'Your approval is no longer needed', detail: 'Someone else will decide.' },
+        { userIds: deferredIds, title: 'Your turn comes later', detail: 'Someone else will decide first.' },
+    ];
 }
 
 function draftFlagNotices({ before, after }) {
@@ -56,6 +62,13 @@ function draftFlagNotices({ before, after }) {
     );
     const detail = newFlags.map((flag) => describeFlag(after, flag)).join(' ');
     return [{ userIds: selectResponsibleIds(after, people, isActiveManager), title: 'A task needs attention', detail }];
+}
+
+/** The current approver, and the commenters who still see the task. */
+function listCommentFollowerIds(task) {
+    const commenterIds = task.activity.filter(({ action }) => action === 'commented').map(({ actorId }) => actorId);
+    const followerIds = new Set([getCurrentStage(task)?.approverId, ...commenterIds]);
+    return [...followerIds].filter((id) => id && canSeeTask(task, task.people[id]));
 }
 
 function draftActivityNotice({ action, details }, { after: task, actor, formatTime }) {
@@ -74,13 +87,12 @@ function draftActivityNotice({ action, details }, { after: task, actor, formatTi
         }
         case 'stage_rejected':
             return { userIds, title: 'Task rejected', detail: `${name}: ${details.comment}` };
-        case 'commented': {
-            const commenterIds = task.activity.filter((entry) => entry.action === action).map(({ actorId }) => actorId);
-            const approverIds = getChainUserIds(task.stages).filter(
-                (id) => id === getCurrentStage(task)?.approverId || commenterIds.includes(id),
-            );
-            return { userIds: [...userIds, ...approverIds], title: 'New comment', detail: `${name}: ${details.text}` };
-        }
+        case 'commented':
+            return {
+                userIds: [...userIds, ...listCommentFollowerIds(task)],
+                title: 'New comment',
+                detail: `${name}: ${details.text}`,
+            };
         case 'edited':
             return details.changes.some(({ field }) => field === 'deadline')
                 ? { userIds, title: 'Deadline changed', detail: `Now due ${formatTime(task.deadline)}.` }
@@ -112,9 +124,10 @@ export function deriveNotices({ before, after, newEntries }, { actor, timeZone }
     ];
     const noticesByUserId = new Map();
     for (const { userIds, type = 'status_changed', title, detail } of draftsByPrecedence) {
-        const body = truncateText(`${after.title} · ${detail}`, MAX_BODY_LENGTH);
         for (const userId of userIds) {
             if (userId !== actor?.id && after.people[userId].active && !noticesByUserId.has(userId)) {
+                const lastVisibleTask = canSeeTask(after, after.people[userId]) ? after : before;
+                const body = truncateText(`${lastVisibleTask.title} · ${detail}`, MAX_BODY_LENGTH);
                 noticesByUserId.set(userId, { userId, type, targetId: after.id, title, body });
             }
         }

@@ -161,3 +161,26 @@ describe('while the creator is deactivated', () => {
         );
     });
 });
+
+describe('an approver whose stage became current while they could not decide', () => {
+    test('is not asked to approve as a staff member', async ({ organization }) => {
+        const { approver, staff } = organization;
+        const task = await tasks.createTask(organization, { approverIds: [approver.id] });
+        await updateUser(organization, approver, { role: 'staff' });
+
+        await tasks.completeWork(staff, task);
+
+        expect(await tasks.listNoticeTitles(approver, task)).toEqual([]);
+    });
+
+    test('is asked to approve on reactivation', async ({ organization }) => {
+        const { approver, staff } = organization;
+        const task = await tasks.createTask(organization, { approverIds: [approver.id] });
+        await updateUser(organization, approver, { active: false });
+        await tasks.completeWork(staff, task);
+
+        await updateUser(organization, approver, { active: true });
+
+        expect(await tasks.listNoticeTitles(approver, task)).toEqual(['Your approval is needed']);
+    });
+});

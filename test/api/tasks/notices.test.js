@@ -79,4 +79,33 @@ describe('task notices', () => {
         expect((await tasks.listNoticeTitles(approver, task))[0]).toBe('Your approval is no longer needed');
         expect(await listNoticeTypes(deputy, task)).toEqual(['approval_needed']);
     });
+
+    test('moving the current approver to a later stage notifies them', async ({ organization }) => {
+        const { manager, approver, deputy } = organization;
+        const task = await tasks.createSubmittedTask(organization, { approverIds: [approver.id] });
+
+        await tasks.sendEdit(manager, task, { approverIds: [deputy.id, approver.id] });
+
+        expect((await tasks.listNoticeTitles(approver, task))[0]).toBe('Your turn comes later');
+    });
+
+    test('a reply notifies a supervisor who commented earlier', async ({ organization }) => {
+        const { admin, staff } = organization;
+        const task = await tasks.createTask(organization);
+        await admin.api.post(`/tasks/${task.id}/comments`, { text: 'Are the rooms booked?' });
+
+        await staff.api.post(`/tasks/${task.id}/comments`, { text: 'Yes, all of them' });
+
+        expect(await tasks.listNoticeTitles(admin, task)).toEqual(['New comment']);
+    });
+
+    test('a removed assignee is not told the title that the same edit sets', async ({ organization }) => {
+        const { manager, staff, colleague } = organization;
+        const task = await tasks.createTask(organization);
+
+        await tasks.sendEdit(manager, task, { title: 'Confidential review', assigneeIds: [colleague.id] });
+
+        const [notice] = await tasks.listNotices(staff, task);
+        expect(notice.body).toBe('Spring exam timetable · Maria Costa took you off this task.');
+    });
 });
