@@ -34,11 +34,27 @@ export function createTextSchema(label, { min = 0, max }) {
         .meta({ minLength: min, maxLength: max });
 }
 
+/** Makes `schema` read null as `replacement`. Many JSON encoders write null for a value that is not set. */
+export function replaceNull(schema, replacement) {
+    return schema.nullable().overwrite((value) => value ?? replacement);
+}
+
+/** Makes `schema` read both null and an omitted value as `defaultValue`. */
+export function addDefault(schema, defaultValue) {
+    return replaceNull(schema, defaultValue).default(defaultValue);
+}
+
 export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 
 /** An ISO 8601 time with any offset, normalized to UTC so that timestamps compare as strings. */
-export const timestampSchema = z.iso
-    .datetime({ offset: true, abort: true, error: 'Choose a date and time.' })
+export const timestampSchema = z
+    .union(
+        [
+            z.iso.datetime({ offset: true, abort: true }),
+            z.iso.datetime({ offset: true, abort: true, precision: z.TimePrecision.Minute }),
+        ],
+        'Choose a date and time.',
+    )
     .refine(isSupportedYear, YEAR_MESSAGE)
     .transform((isoString) => new Date(isoString).toISOString());
 

@@ -1,14 +1,21 @@
 import * as z from 'zod';
 import { createDateRangeSchema } from '../periods.js';
-import { createPageQuerySchema, createPageSchema, createTextSchema, dateSchema, timestampSchema } from '../schemas.js';
+import {
+    addDefault,
+    createPageQuerySchema,
+    createPageSchema,
+    createTextSchema,
+    dateSchema,
+    timestampSchema,
+} from '../schemas.js';
 import { taskRowSchema } from '../tasks/responseSchemas.js';
 import { TIME_CURSOR_PATTERN } from '../timeCursor.js';
 
-export const EVENT_LIMITS = { minTitleLength: 3, maxTitleLength: 120, maxLocationLength: 200 };
+export const EVENT_LIMITS = { maxTitleLength: 120, maxLocationLength: 200 };
 export const MAX_CALENDAR_DAY_COUNT = 366;
 
 const eventFields = {
-    title: createTextSchema('The title', { min: EVENT_LIMITS.minTitleLength, max: EVENT_LIMITS.maxTitleLength }),
+    title: createTextSchema('The title', { min: 1, max: EVENT_LIMITS.maxTitleLength }),
     startsAt: timestampSchema,
     endsAt: timestampSchema,
     location: createTextSchema('The location', { max: EVENT_LIMITS.maxLocationLength })
@@ -21,7 +28,7 @@ export const eventInputSchema = z
     .object({
         ...eventFields,
         location: eventFields.location.default(null),
-        important: eventFields.important.default(false),
+        important: addDefault(eventFields.important, false),
     })
     .refine(({ startsAt, endsAt }) => startsAt < endsAt, {
         path: ['endsAt'],

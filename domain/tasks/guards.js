@@ -28,8 +28,9 @@ function checkCreatorAction(task, actor) {
     return canActAsCreator(task, actor) ? checkOpen(task) : TASK_REFUSALS.notCreator;
 }
 
+/** A request without a `version` passes. */
 export function checkVersion(task, version) {
-    return version === undefined || version === task.version ? null : TASK_REFUSALS.staleVersion;
+    return (version ?? task.version) === task.version ? null : TASK_REFUSALS.staleVersion;
 }
 
 export function checkStart(task, actor) {

@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import { booleanQuerySchema, createPageQuerySchema, createTextSchema, idSchema, timestampSchema } from '../schemas.js';
+import {
+    addDefault,
+    booleanQuerySchema,
+    createPageQuerySchema,
+    createTextSchema,
+    idSchema,
+    replaceNull,
+    timestampSchema,
+} from '../schemas.js';
 import { PRIORITIES, TASK_LIMITS, TASK_SCOPES, TASK_STATUSES } from './constants.js';
 
 function hasNoDuplicates(values) {
@@ -28,20 +36,20 @@ const descriptionSchema = createTextSchema('The description', { max: TASK_LIMITS
 
 export const createTaskSchema = z.object({
     title: createTextSchema('The title', { min: TASK_LIMITS.minTitleLength, max: TASK_LIMITS.maxTitleLength }),
-    description: descriptionSchema.default(''),
-    priority: prioritySchema.default('normal'),
+    description: addDefault(descriptionSchema, ''),
+    priority: addDefault(prioritySchema, 'normal'),
     deadline: timestampSchema,
     assigneeIds: createUserIdsSchema('assignee', TASK_LIMITS.maxAssigneeCount),
-    steps: createStepsSchema(stepSchema).default([]),
+    steps: addDefault(createStepsSchema(stepSchema), []),
     approverIds: createUserIdsSchema('approver', TASK_LIMITS.maxApproverCount),
 });
 
 // The defaults are overridden, because an omitted field keeps its value.
 export const editTaskSchema = createTaskSchema
     .extend({
-        description: descriptionSchema,
+        description: replaceNull(descriptionSchema, ''),
         priority: prioritySchema,
-        steps: createStepsSchema(stepSchema.extend({ id: idSchema.optional() })).refine(
+        steps: createStepsSchema(stepSchema.extend({ id: idSchema.nullish() })).refine(
             (steps) => hasNoDuplicates(steps.map(({ id }) => id).filter(Boolean)),
             'List each step only once.',
         ),
@@ -49,7 +57,7 @@ export const editTaskSchema = createTaskSchema
     .partial()
     .extend({ version: versionSchema });
 
-export const statusMoveSchema = z.object({ version: versionSchema.optional() });
+export const statusMoveSchema = z.object({ version: versionSchema.nullish() });
 
 export const tickSchema = z.object({ done: z.boolean('Say whether the step is done.') });
 

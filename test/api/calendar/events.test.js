@@ -17,6 +17,14 @@ describe('POST /events', () => {
         expect((await organization.staff.api.get(`/events/${body.id}`)).body).toEqual(body);
     });
 
+    test('takes null for the important flag as false', async ({ organization }) => {
+        expect(await createEvent(organization, { important: null })).toMatchObject({ important: false });
+    });
+
+    test('accepts a title of two characters', async ({ organization }) => {
+        expect(await createEvent(organization, { title: '会議' })).toMatchObject({ title: '会議' });
+    });
+
     test('stores times with an offset as UTC', async ({ organization }) => {
         const times = { startsAt: '2040-03-01T10:00:00+05:00', endsAt: '2040-03-01T07:00:00+01:00' };
 

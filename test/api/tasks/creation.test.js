@@ -183,3 +183,15 @@ describe('POST /tasks/batch', () => {
         expect(await countCreatedTasks(organization)).toBe(2);
     });
 });
+
+test('null for an optional field gives its default', async ({ organization }) => {
+    const { body } = await sendCreation(organization, { description: null, priority: null, steps: null });
+
+    expect(body).toMatchObject({ description: '', priority: 'normal', steps: [] });
+});
+
+test('an ISO 8601 deadline may omit its seconds', async ({ organization }) => {
+    const { body } = await sendCreation(organization, { deadline: '2100-01-11T17:00+01:00' });
+
+    expect(body.deadline).toBe('2100-01-11T16:00:00.000Z');
+});

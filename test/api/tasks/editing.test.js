@@ -120,4 +120,20 @@ describe('PATCH /tasks/:id', () => {
 
         expect(response).toMatchObject(buildRefusal(409, 'task_approved'));
     });
+
+    test('takes null for the description as an empty one', async ({ organization }) => {
+        const task = await tasks.createTask(organization, { description: 'Details' });
+
+        const { body } = await tasks.sendEdit(organization.manager, task, { description: null });
+
+        expect(body.description).toBe('');
+    });
+
+    test('takes null for the id of a step as a new step', async ({ organization }) => {
+        const task = await tasks.createTask(organization);
+
+        const { body } = await tasks.sendEdit(organization.manager, task, { steps: [{ id: null, text: 'Print it' }] });
+
+        expect(body.steps).toMatchObject([{ text: 'Print it' }]);
+    });
 });

@@ -11,6 +11,12 @@ function sendMove(user, task, move, body) {
 }
 
 describe('starting', () => {
+    test('takes null for the version as none', async ({ organization }) => {
+        const task = await tasks.createTask(organization);
+
+        expect((await sendMove(organization.staff, task, 'start', { version: null })).status).toBe(200);
+    });
+
     test('moves to in_progress and raises the version', async ({ organization }) => {
         const task = await tasks.createStartedTask(organization);
 
