@@ -4,7 +4,7 @@ import { inviteUserSchema } from '@countersign/domain/people/userSchemas.js';
 import { isAdmin } from '@countersign/domain/roles.js';
 import { parseInput } from '@countersign/domain/schemas.js';
 import { findAccountByEmail } from './auth/accounts.js';
-import { enqueueInvitationMails, sendCodeMail } from './auth/codeMail.js';
+import { deliverCode } from './auth/codeDelivery.js';
 import { replaceCodeRecord } from './auth/codes.js';
 import { runCommandLine } from './commandLine.js';
 import { ConfigError, parseConfig } from './config.js';
@@ -39,16 +39,15 @@ function createInvitation(context, invitee) {
             );
         }
         await context.models.User.update({ fullName: invitee.fullName }, { where: { id: user.id } });
-        return replaceCodeRecord(context, { accountId: user.authId, purpose: 'invitation' });
+        return replaceCodeRecord(context, { email: user.email, purpose: 'invitation' });
     });
 }
 
 /** Sends from this process, because no server may be running yet to work through the queue. */
 async function sendInvitation(context, codeId) {
     try {
-        await sendCodeMail(context, { codeId });
+        await deliverCode(context, codeId);
     } catch (error) {
-        await enqueueInvitationMails(context, [codeId]);
         throw new ConfigError(
             `SMTP_URL: the invitation was not sent: ${error.message}\n` +
                 'It is queued, and a running server retries it. To retry now, run this command again.',

@@ -4,7 +4,7 @@ import { createApiClient, requireSuccess } from './apiClient.js';
 import { TEST_PASSWORD } from './people.js';
 import { waitUntil } from './processes.js';
 
-const MAIL_JOB_SQL = `SELECT id FROM graphile_worker.jobs WHERE task_identifier IN ('sendCodeMail', 'sendResetMail') LIMIT 1`;
+const QUEUED_CODE_SQL = `SELECT id FROM account_codes WHERE state = 'queued' LIMIT 1`;
 
 export function createUniqueEmail() {
     return `${randomUUID()}@university.example`;
@@ -12,7 +12,7 @@ export function createUniqueEmail() {
 
 /** Waits until no invitation or reset mail is queued, then returns the mails to `email`, oldest first. */
 export async function waitForMails({ context, mailbox }, email) {
-    await waitUntil(async () => !(await context.database.queryRow(MAIL_JOB_SQL)), 'no mail job is queued');
+    await waitUntil(async () => !(await context.database.queryRow(QUEUED_CODE_SQL)), 'no code mail is queued');
     return mailbox.messages.filter((mail) => mail.to.value[0].address === email);
 }
 

@@ -2,6 +2,7 @@ import { createHmac, randomInt } from 'node:crypto';
 import { ACCOUNT_LIMITS } from '@countersign/domain/people/authSchemas.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInDay } from 'date-fns/constants';
+import { createId } from '../db/ids.js';
 import { lockAccount } from './accounts.js';
 
 // Without 0, 1, I, L and O, which are easily misread.
@@ -15,20 +16,25 @@ const LIFETIME_MINUTES_BY_PURPOSE = {
 /** A condition on the `account_codes` row `c`. Binds `$now`. */
 export const IS_CODE_VALID_SQL = `(c.expires_at > $now AND c.failed_attempt_count < ${ACCOUNT_LIMITS.maxCodeAttemptCount})`;
 
+const REPLACE_RECORD_SQL = `
+    INSERT INTO account_codes (id, account_id, purpose)
+    SELECT $codeId, auth_id, $purpose FROM users WHERE email = $email AND active
+    ON CONFLICT (account_id, purpose) DO UPDATE SET id = excluded.id, state = DEFAULT, code_hash = NULL,
+        expires_at = NULL, failed_attempt_count = 0, next_mail_at = DEFAULT, rejection_count = 0`;
+
 /** Keyed, because a plain hash of so short a code could be reversed from a copy of the database. */
 function hashCode({ jwtSecret }, accountId, code) {
     return createHmac('sha256', jwtSecret).update(`code:${accountId}:${code}`).digest('base64url');
 }
 
-/** Revokes the account's code for `purpose`. Returns the id of a new record, which has no code until `issueCode`. */
-export function replaceCodeRecord(context, { accountId, purpose }) {
-    const { AccountCode } = context.models;
-    return context.database.runInTransaction(async () => {
-        await lockAccount(context, accountId);
-        await AccountCode.destroy({ where: { accountId, purpose } });
-        const record = await AccountCode.create({ accountId, purpose });
-        return record.id;
-    });
+/**
+ * Revokes the code for `purpose` of the active user with `email`. Returns the id of a new, unsent record, which has no
+ * code until `issueCode`. If there is no such user, no record has that id.
+ */
+export async function replaceCodeRecord({ database }, { email, purpose }) {
+    const codeId = createId();
+    await database.queryRows(REPLACE_RECORD_SQL, { codeId, email, purpose });
+    return codeId;
 }
 
 /** Generates a code for `record`, stores its hash and starts its lifetime. Returns null if `record` was revoked. */
@@ -62,6 +68,9 @@ export async function revokeCodes(context, accountId) {
     await context.models.AccountCode.destroy({ where: { accountId } });
 }
 
+/** A queued record stays, because its next delivery attempt generates a new code. */
 export async function deleteExpiredCodes({ database, getNow }) {
-    await database.queryRows('DELETE FROM account_codes WHERE expires_at <= $now', { now: getNow() });
+    await database.queryRows(`DELETE FROM account_codes WHERE expires_at <= $now AND state <> 'queued'`, {
+        now: getNow(),
+    });
 }

@@ -1,11 +1,10 @@
 import { DomainError } from '@countersign/domain/errors.js';
 import { PEOPLE_REFUSALS } from '@countersign/domain/people/refusals.js';
 import { ACCESS_REFUSALS } from '@countersign/domain/roles.js';
-import { enqueueJob } from '../jobs/queue.js';
 import { ADMINS_TOPIC, publishMessages } from '../live/messages.js';
-import { MAIL_JOB_OPTIONS } from '../mail/sendMail.js';
 import { findAccountByEmail, findAccountByUserId, lockAccount } from './accounts.js';
-import { revokeCodes, verifyCode } from './codes.js';
+import { enqueueCodeMail } from './codeDelivery.js';
+import { replaceCodeRecord, revokeCodes, verifyCode } from './codes.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession, endAllSessions } from './sessions.js';
 
@@ -53,12 +52,14 @@ export async function signIn(context, { input: { email, password }, clientAddres
     });
 }
 
-/** Does the same work whether or not `email` has an account: the job looks it up. */
+/** Runs the same statements whether or not `email` has an account, so that the response time doesn't tell. */
 export async function requestPasswordReset(context, { input: { email }, clientAddress }) {
     const { resetRequests, resetMails } = context.rateLimits;
     await resetRequests.consumeAttempt([clientAddress]);
     if (await resetMails.tryConsumeAttempt([email])) {
-        await enqueueJob(context, 'sendResetMail', { email }, { ...MAIL_JOB_OPTIONS, jobKey: `reset:${email}` });
+        await context.database.runInTransaction(async () => {
+            await enqueueCodeMail(context, await replaceCodeRecord(context, { email, purpose: 'reset' }));
+        });
     }
 }
 

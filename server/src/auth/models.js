@@ -24,9 +24,11 @@ export function defineAuthModels(sequelize) {
         id: { type: UUID, primaryKey: true, defaultValue: createId },
         accountId: UUID,
         purpose: TEXT,
-        state: { type: TEXT, defaultValue: 'queued' },
+        state: TEXT,
         codeHash: TEXT,
         expiresAt: DATE,
-        failedAttemptCount: { type: INTEGER, defaultValue: 0 },
+        failedAttemptCount: INTEGER,
+        nextMailAt: DATE,
+        rejectionCount: INTEGER,
     });
 }

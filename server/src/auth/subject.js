@@ -1,4 +1,4 @@
-import { sendCodeMail, sendResetMail } from './codeMail.js';
+import { sendCodeMail, sendDueCodeMails } from './codeDelivery.js';
 import { deleteExpiredCodes } from './codes.js';
 import { defineAuthModels } from './models.js';
 import { createRateLimits, deleteExpiredRateLimits } from './rateLimits.js';
@@ -9,6 +9,6 @@ export const authSubject = {
     defineModels: defineAuthModels,
     createServices: ({ database }) => ({ rateLimits: createRateLimits(database.sequelize) }),
     routes: authRoutes,
-    jobs: { sendCodeMail, sendResetMail },
-    sweeps: { deleteExpiredCodes, deleteExpiredRateLimits, deleteExpiredSessions },
+    jobs: { sendCodeMail },
+    sweeps: { sendDueCodeMails, deleteExpiredCodes, deleteExpiredRateLimits, deleteExpiredSessions },
 };

@@ -1,10 +1,15 @@
 import { renderMail } from './layout.js';
 
-/** For `enqueueJob`. The queue's backoff levels off at about 6 hours, so retries continue for 12 days. */
-export const MAIL_JOB_OPTIONS = { maxAttempts: 60 };
-
 // An unresponsive SMTP server must not occupy a job slot, or delay a shutdown, for nodemailer's default 10 minutes.
 const SMTP_TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
+
+/** How long a sender locks a mail against other servers. Longer than the SMTP timeouts of one mail together. */
+export const MAIL_LOCK_MINUTES = 5;
+
+/** Whether the SMTP server refused this recipient or message. Any other error would recur for the next mail. */
+export function isMailRejection(error) {
+    return ['RCPT TO', 'DATA'].includes(error.command);
+}
 
 /** Whether the SMTP server refused the recipient's address permanently. */
 export function isRecipientRejection(error) {

@@ -1,6 +1,6 @@
 import { hasProfile } from '@countersign/domain/roles.js';
 import { addMinutes } from 'date-fns/addMinutes';
-import { sendMail } from '../mail/sendMail.js';
+import { isMailRejection, MAIL_LOCK_MINUTES, sendMail } from '../mail/sendMail.js';
 import { listDueUserIds, loadDigest, tryLockCursor, updateCursor } from './digestCursors.js';
 import { buildDigestContent } from './digestMail.js';
 
@@ -8,16 +8,9 @@ export const UNREAD_DELAY_MINUTES = 10;
 export const MAX_DIGEST_ITEM_COUNT = 20;
 const MIN_MAIL_INTERVAL_MINUTES = 10;
 const PERMANENT_REJECTION_RETRY_MINUTES = 6 * 60;
-// Longer than the SMTP timeouts of one mail together.
-const LOCK_DURATION_MINUTES = 5;
 
 function getTimeIn({ getNow }, minutes) {
     return addMinutes(getNow(), minutes).toISOString();
-}
-
-/** Whether the SMTP server refused this recipient or message. Any other error would recur for the next user. */
-function isMailRejection(error) {
-    return ['RCPT TO', 'DATA'].includes(error.command);
 }
 
 /** Returns whether a mail was sent. */
@@ -64,7 +57,7 @@ export async function sendDigests(context, { signal } = {}) {
         if (signal?.aborted) {
             return;
         }
-        if (await tryLockCursor(context, userId, getTimeIn(context, LOCK_DURATION_MINUTES))) {
+        if (await tryLockCursor(context, userId, getTimeIn(context, MAIL_LOCK_MINUTES))) {
             await processDigest(context, userId, cutoff);
         }
     }

@@ -1,7 +1,7 @@
 import { assertAllowed } from '@countersign/domain/errors.js';
 import { checkInvitationResend } from '@countersign/domain/people/guards.js';
 import { getSearchName } from '@countersign/domain/people/names.js';
-import { enqueueInvitationMails } from '../auth/codeMail.js';
+import { enqueueCodeMail } from '../auth/codeDelivery.js';
 import { replaceCodeRecord } from '../auth/codes.js';
 import { createId } from '../db/ids.js';
 import { deriveRecordId } from '../http/idempotency.js';
@@ -48,8 +48,8 @@ export function inviteUser(context, { actor, input, idempotencyKey }) {
         const isRetry = Boolean(await context.models.User.findByPk(id));
         if (!isRetry) {
             await assertStorableUserFields(context, input);
-            const codeIds = await insertInvitees(context, [{ ...input, id }]);
-            await enqueueInvitationMails(context, codeIds);
+            const [codeId] = await insertInvitees(context, [{ ...input, id }]);
+            await enqueueCodeMail(context, codeId);
         }
         return getUser(context, id);
     });
@@ -57,8 +57,8 @@ export function inviteUser(context, { actor, input, idempotencyKey }) {
 
 /** Revokes the user's invitation and queues a new one. */
 export async function renewInvitation(context, user) {
-    const codeId = await replaceCodeRecord(context, { accountId: user.authId, purpose: 'invitation' });
-    await enqueueInvitationMails(context, [codeId]);
+    const codeId = await replaceCodeRecord(context, { email: user.email, purpose: 'invitation' });
+    await enqueueCodeMail(context, codeId);
 }
 
 export function resendInvitation(context, userId) {

@@ -49,6 +49,7 @@ describe('POST /users/import', () => {
         const email = createUniqueEmail();
 
         await sendRows(admin, [`Omar,${createUniqueEmail()},,`, `Nora,${email},,`]);
+        await server.runSweep('sendDueCodeMails');
 
         expect((await sendCode(server, { email, code: await waitForCode(server, email) })).status).toBe(200);
     });
@@ -57,6 +58,7 @@ describe('POST /users/import', () => {
         const email = createUniqueEmail();
 
         const responses = await Promise.all([1, 2, 3].map(() => sendRows(admin, [`Nora,${email},,`])));
+        await server.runSweep('sendDueCodeMails');
 
         expect(responses.map(({ body }) => body.counts.new).sort()).toEqual([0, 0, 1]);
         expect(await waitForMails(server, email)).toHaveLength(1);
@@ -95,8 +97,8 @@ describe('POST /users/import', () => {
         expect(await sendRows(manager, [])).toMatchObject(buildRefusal(403, 'admins_only'));
     });
 
-    test('queues 10,000 invitations behind a later password reset', async ({ onTestFinished }) => {
-        const server = await startTestServer();
+    test('mails a password reset while 10,000 invitations go out', async ({ onTestFinished }) => {
+        const server = await startTestServer({ sweepIntervalMs: 1000 });
         onTestFinished(() => server.destroy());
         const admin = await createUser(server, { role: 'admin' });
         const rows = Array.from(
@@ -105,6 +107,7 @@ describe('POST /users/import', () => {
         );
 
         const { body } = await sendRows(admin, rows);
+        await expect.poll(() => server.mailbox.messages).not.toEqual([]);
         await server.api.post('/auth/forgot', { email: admin.email });
 
         expect(body.counts.new).toBe(10_000);

@@ -1,5 +1,4 @@
 import { planImport } from '@countersign/domain/people/importPlan.js';
-import { enqueueInvitationMails } from '../../auth/codeMail.js';
 import { createId } from '../../db/ids.js';
 import { runWithDirectoryLock } from '../directory.js';
 import { insertInvitees } from '../invitations.js';
@@ -24,7 +23,8 @@ async function inviteRows(context, rows) {
         role,
         departmentId: departmentIdByName.get(departmentName),
     }));
-    await enqueueInvitationMails(context, await insertInvitees(context, invitees));
+    // The sweep mails these, which keeps the job queue free for password resets.
+    await insertInvitees(context, invitees);
 }
 
 /** Invites every new row in one transaction. Existing users are never changed, so a repeat is harmless. */
