@@ -58,11 +58,14 @@ export function StepsSection({ control, lock }) {
                     name={`steps.${index}.text`}
                     aria-label={`Step ${index + 1}`}
                     placeholder="What needs doing?"
+                    autoGrow
                     disabled={isLocked}
                     action={isLocked ? undefined : menuButton}
                     enterKeyHint={canAddStep ? 'next' : 'done'}
                     submitBehavior={canAddStep ? 'submit' : 'blurAndSubmit'}
-                    onSubmitEditing={canAddStep ? () => insertStep(index + 1) : undefined}
+                    // react-native-web ignores submitBehavior, and submits a multiline input only with blurOnSubmit.
+                    blurOnSubmit
+                    onSubmitEditing={() => canAddStep && insertStep(index + 1)}
                     style={styles.input}
                 />
             </Row>
