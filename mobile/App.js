@@ -1,4 +1,5 @@
 import './src/utils/intlPolyfills';
+import './src/utils/zodConfig';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 

@@ -76,7 +76,8 @@ test('a refused tick is explained and the next one is still sent', async ({ orga
 test('a warm start shows the cached list before the server answers', async ({ organization, openApp }) => {
     const task = await createTask(organization);
     const page = await openApp(organization.staff);
-    await waitUntilCached(page, 'stepsTotal');
+    // The list is the only paged query on this screen.
+    await waitUntilCached(page, 'pageParams');
 
     // A handler that never resolves its route keeps the request pending.
     await page.route(API_URL_PATTERN, () => {});

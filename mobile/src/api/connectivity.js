@@ -49,6 +49,19 @@ export function reportRequestFailure() {
     }
 }
 
+/** NetInfo also emits for details such as the signal strength, which `listener` does not need. */
+function subscribeToNetworkChanges(listener) {
+    // NetInfo's own reachability request goes to a third-party host by default.
+    NetInfo.configure({ useNativeReachability: false, reachabilityShouldRun: () => false });
+    let previousState = {};
+    return NetInfo.addEventListener((state) => {
+        if (state.type !== previousState.type || state.isConnected !== previousState.isConnected) {
+            listener();
+        }
+        previousState = state;
+    });
+}
+
 /**
  * Feeds React Query's online and focus state. Returns the stop function.
  *
@@ -59,9 +72,7 @@ export function startConnectivityMonitor() {
     // Replaces the default listener, which trusts the browser's online and offline events.
     onlineManager.setEventListener(() => undefined);
 
-    // NetInfo's own reachability request goes to a third-party host by default.
-    NetInfo.configure({ useNativeReachability: false, reachabilityShouldRun: () => false });
-    const unsubscribeFromNetInfo = NetInfo.addEventListener(checkConnectivity);
+    const unsubscribeFromNetInfo = subscribeToNetworkChanges(checkConnectivity);
 
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
         focusManager.setFocused(appState !== 'background');

@@ -46,6 +46,12 @@ test('stays online when NetInfo reports offline but the server answers', async (
     expect(onlineManager.isOnline()).toBe(true);
 });
 
+test('sends no health check for a change in signal strength', async () => {
+    await emitNetInfoState({ type: 'wifi', isConnected: true, details: { strength: 80 } });
+    await emitNetInfoState({ type: 'wifi', isConnected: true, details: { strength: 60 } });
+    expect(fetch).toHaveBeenCalledTimes(1);
+});
+
 test('stays online after a single failed request', async () => {
     reportRequestFailure();
     await jest.advanceTimersByTimeAsync(0);
