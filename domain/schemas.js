@@ -6,6 +6,9 @@ export const MAX_PAGE_SIZE = 200;
 export const MIN_YEAR = 2000;
 export const MAX_YEAR = 2199;
 
+const TIMESTAMP_MESSAGE = 'Choose a date and time.';
+// The form resolver reports the message of a union's member, not that of the union.
+const TIMESTAMP_OPTIONS = { offset: true, abort: true, error: TIMESTAMP_MESSAGE };
 const YEAR_MESSAGE = `Choose a date between the years ${MIN_YEAR} and ${MAX_YEAR}.`;
 // PostgreSQL can store neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
@@ -50,10 +53,10 @@ export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 export const timestampSchema = z
     .union(
         [
-            z.iso.datetime({ offset: true, abort: true }),
-            z.iso.datetime({ offset: true, abort: true, precision: z.TimePrecision.Minute }),
+            z.iso.datetime(TIMESTAMP_OPTIONS),
+            z.iso.datetime({ ...TIMESTAMP_OPTIONS, precision: z.TimePrecision.Minute }),
         ],
-        'Choose a date and time.',
+        TIMESTAMP_MESSAGE,
     )
     .refine(isSupportedYear, YEAR_MESSAGE)
     .transform((isoString) => new Date(isoString).toISOString());

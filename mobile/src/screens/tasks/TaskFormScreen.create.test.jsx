@@ -7,7 +7,7 @@ import { adminUser, managerUser, staffUser } from '../../../test/users';
 import { TaskFormScreen } from './TaskFormScreen';
 
 // A 500 response triggers a health check, which has to succeed for Save to stay enabled.
-jest.mock('expo/fetch', () => ({ fetch: async () => ({ ok: true }) }));
+jest.mock('expo/fetch', () => ({ fetch: async () => ({ json: async () => ({ status: 'ok' }) }) }));
 
 const PER_ASSIGNEE_LABEL = 'A separate task for each assignee';
 const SERVER_ERROR = createErrorResponse(500, 'Please try again.');
