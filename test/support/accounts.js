@@ -4,15 +4,18 @@ import { createApiClient, requireSuccess } from './apiClient.js';
 import { TEST_PASSWORD } from './people.js';
 import { waitUntil } from './processes.js';
 
-const QUEUED_CODE_SQL = `SELECT id FROM account_codes WHERE state = 'queued' LIMIT 1`;
+const QUEUED_CODE_SQL = `
+    SELECT c.id FROM account_codes c JOIN users u ON u.auth_id = c.account_id
+    WHERE u.email = $email AND c.state = 'queued'`;
 
 export function createUniqueEmail() {
     return `${randomUUID()}@university.example`;
 }
 
-/** Waits until no invitation or reset mail is queued, then returns the mails to `email`, oldest first. */
+/** Waits until no invitation or reset mail to `email` is queued, then returns its mails, oldest first. */
 export async function waitForMails({ context, mailbox }, email) {
-    await waitUntil(async () => !(await context.database.queryRow(QUEUED_CODE_SQL)), 'no code mail is queued');
+    const hasNoQueuedMail = async () => !(await context.database.queryRow(QUEUED_CODE_SQL, { email }));
+    await waitUntil(hasNoQueuedMail, `no code mail to ${email} is queued`);
     return mailbox.messages.filter((mail) => mail.to.value[0].address === email);
 }
 
