@@ -59,6 +59,9 @@ export const editTaskSchema = createTaskSchema
 
 export const statusMoveSchema = z.object({ version: versionSchema.nullish() });
 
+/** For clients that cannot send a body with DELETE. */
+export const deletionQuerySchema = z.object({ version: z.coerce.number().pipe(versionSchema).optional() });
+
 export const tickSchema = z.object({ done: z.boolean('Say whether the step is done.') });
 
 export const decisionSchema = z
@@ -98,9 +101,9 @@ export const taskPageQuerySchema = createPageQuerySchema(/^-?\d{1,16}_[\da-f]{8}
 export const taskListQuerySchema = taskPageQuerySchema.extend({
     ...taskScopeQuerySchema.shape,
     status: z
-        .string()
-        .describe('One status, or several separated by commas')
-        .transform((text) => text.split(','))
+        .union([z.string(), z.array(z.string())])
+        .describe('One status, or several: repeated, or separated by commas')
+        .transform((value) => (Array.isArray(value) ? value : value.split(',')))
         .pipe(z.array(z.enum(TASK_STATUSES)))
         .optional(),
     priority: prioritySchema.optional(),

@@ -36,8 +36,8 @@ export const taskHandlers = {
         return { items: createTasks(context, actor, creations), nextCursor: null };
     },
 
-    'DELETE /tasks/:id': (context, { actor, params, body }) =>
-        deleteTask(context, { taskId: params.id, actor, version: body.version }),
+    'DELETE /tasks/:id': (context, { actor, params, query, body }) =>
+        deleteTask(context, { taskId: params.id, actor, version: body.version ?? query.version }),
 
     'PATCH /tasks/:id': createActionHandler(editTask),
     'POST /tasks/:id/start': createActionHandler(startTask),

@@ -82,9 +82,10 @@ export const taskRoutes = [
         method: 'delete',
         path: '/tasks/:id',
         summary: 'Delete a task with its steps, stages, files and notifications',
+        query: inputs.deletionQuerySchema,
         body: inputs.statusMoveSchema,
-        handle: (context, { actor, params, body }) =>
-            deleteTask(context, { taskId: params.id, actor, version: body.version }),
+        handle: (context, { actor, params, query, body }) =>
+            deleteTask(context, { taskId: params.id, actor, version: body.version ?? query.version }),
     },
     defineActionRoute({
         path: '/tasks/:id/start',

@@ -203,3 +203,11 @@ describe('commenting', () => {
         expect({ ...body, activity: task.activity, updatedAt: task.updatedAt }).toEqual(task);
     });
 });
+
+test('a deletion is refused with a stale version in the query', async ({ organization }) => {
+    const task = await tasks.createStartedTask(organization);
+
+    const response = await organization.manager.api.delete(`/tasks/${task.id}?version=1`);
+
+    expect(response).toMatchObject(buildRefusal(409, 'stale_version'));
+});

@@ -157,3 +157,11 @@ describe('GET /tasks/counts', () => {
         expect(body).toEqual({ open: 2, submitted: 1, overdue: 1, approved: 1, total: 4 });
     });
 });
+
+test('the status parameter may be repeated', async ({ organization }) => {
+    const assignedTask = await createTask(organization);
+    const cancelledTask = await createTask(organization);
+    await organization.manager.api.post(`/tasks/${cancelledTask.id}/cancel`);
+
+    expect(await listTaskIds(organization.staff, 'status=rejected&status=assigned')).toEqual([assignedTask.id]);
+});
