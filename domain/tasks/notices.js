@@ -2,7 +2,13 @@
 import { formatTimestamp } from '../periods.js';
 import { isActiveManager, isAdmin } from '../roles.js';
 import { truncateText } from '../text.js';
-import { canDecideExtension, canSeeTask, isAvailableManager, isTaskSupervisor } from './access.js';
+import {
+    canDecideExtension,
+    canSeeTask,
+    getExtensionDeciderId,
+    isAvailableManager,
+    isTaskSupervisor,
+} from './access.js';
 import { diffIds } from './assignees.js';
 import { describeFlag, getDecidableStage, subtractFlags } from './flags.js';
 import { getChainUserIds, getCurrentStage, isOpen, isPending, wasEverSubmitted } from './state.js';
@@ -64,6 +70,19 @@ function draftFlagNotices({ before, after }) {
     return [{ userIds: selectResponsibleIds(after, people, isActiveManager), title: 'A task needs attention', detail }];
 }
 
+/** For a new request for more time, and for a waiting one that an edit passes to another person. */
+function draftExtensionNotices({ before, after, formatTime }) {
+    const request = after.extensionRequest;
+    if (!request || (before.extensionRequest && getExtensionDeciderId(before) === getExtensionDeciderId(after))) {
+        return [];
+    }
+    const deciders = Object.values(after.people).filter((person) => canDecideExtension(after, person));
+    const userIds = selectResponsibleIds(after, deciders, isAvailableManager);
+    const { fullName } = after.people[request.requestedBy];
+    const detail = `${fullName} asks for ${formatTime(request.deadline)}: ${request.reason}`;
+    return [{ userIds, title: 'More time requested', detail }];
+}
+
 /** The current approver, and the commenters who still see the task. */
 function listCommentFollowerIds(task) {
     const commenterIds = task.activity.filter(({ action }) => action === 'commented').map(({ actorId }) => actorId);
@@ -97,12 +116,6 @@ function draftActivityNotice({ action, details }, { after: task, actor, formatTi
             return details.changes.some(({ field }) => field === 'deadline')
                 ? { userIds, title: 'Deadline changed', detail: `Now due ${formatTime(task.deadline)}.` }
                 : null;
-        case 'extension_requested': {
-            const deciders = Object.values(task.people).filter((person) => canDecideExtension(task, person));
-            const detail = `${name} asks for ${formatTime(details.deadline)}: ${details.reason}`;
-            const deciderIds = selectResponsibleIds(task, deciders, isAvailableManager);
-            return { userIds: deciderIds, title: 'More time requested', detail };
-        }
         case 'extension_granted':
             return { userIds, title: 'More time granted', detail: `Now due ${formatTime(task.deadline)}.` };
         case 'extension_declined':
@@ -120,6 +133,7 @@ export function deriveNotices({ before, after, newEntries }, { actor, timeZone }
         ...draftAssignmentNotices(change),
         ...draftFlagNotices(change),
         ...draftReplacementNotices(change),
+        ...draftExtensionNotices(change),
         ...newEntries.map((entry) => draftActivityNotice(entry, change)).filter(Boolean),
     ];
     const noticesByUserId = new Map();

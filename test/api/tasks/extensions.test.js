@@ -144,4 +144,13 @@ describe('a creator who is an assignee', () => {
 
         expect((await sendEdit(manager, task, { assigneeIds: [manager.id] })).status).toBe(200);
     });
+
+    test('has a waiting request announced to a new first approver', async ({ organization }) => {
+        const { manager, deputy } = organization;
+        const { body: task } = await sendRequest(manager, await createOwnTask(organization));
+
+        await sendEdit(manager, task, { approverIds: [deputy.id] });
+
+        expect(await listNoticeTitles(deputy, task)).toEqual(['More time requested']);
+    });
 });
