@@ -2,6 +2,10 @@ import { ADMINS_TOPIC, DISCONNECT, getManagersTopic, getUserTopic, RESYNC } from
 
 const ACCESS_FIELDS = ['role', 'departmentId', 'active'];
 
+export function isAccessChanged(user, updatedUser) {
+    return ACCESS_FIELDS.some((field) => user[field] !== updatedUser[field]);
+}
+
 export function listManagersTopics(users) {
     const departmentIds = new Set(users.map(({ departmentId }) => departmentId).filter(Boolean));
     return [...departmentIds].map(getManagersTopic);
@@ -16,7 +20,7 @@ export function buildUserChangeMessages(user, updatedUser) {
         // The user's tasks leave one department's lists and enter the other's.
         messages.push({ name: RESYNC, topics: managersTopics });
     }
-    if (ACCESS_FIELDS.some((field) => user[field] !== updatedUser[field])) {
+    if (isAccessChanged(user, updatedUser)) {
         messages.push({ name: DISCONNECT, topics: [userTopic] });
     }
     return messages;

@@ -1,4 +1,5 @@
 import { describe, expect, onTestFinished } from 'vitest';
+import { lockPeopleShared } from '../../../server/src/tasks/locks.js';
 import { createUniqueEmail, inviteUser, sendLogin } from '../../support/accounts.js';
 import { createApiClient, requireSuccess } from '../../support/apiClient.js';
 import { buildRefusal, test } from '../../support/apiTest.js';
@@ -23,6 +24,17 @@ async function deactivateOtherAdmins({ context }, admin) {
 }
 
 describe('PATCH /users/:id', () => {
+    test('changes a name without waiting for task writes', async ({ server: { context }, organization }) => {
+        const { admin, staff } = organization;
+
+        const response = await context.database.runInTransaction(async () => {
+            await lockPeopleShared(context);
+            return sendUpdate(admin, staff, { fullName: 'Lena Berg', role: staff.role });
+        });
+
+        expect(response.status).toBe(200);
+    });
+
     test('makes a new name searchable', async ({ organization: { admin, staff } }) => {
         await sendUpdate(admin, staff, { fullName: 'Lena  Østergaard' });
 
