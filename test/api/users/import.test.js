@@ -24,6 +24,14 @@ describe('POST /users/import/preview', () => {
         expect(importPlanSchema.parse(body).rows.map(({ outcome }) => outcome)).toEqual(['new', 'existing', 'invalid']);
     });
 
+    test('ignores a text field beside the file', async ({ organization: { admin } }) => {
+        const form = new FormData();
+        form.append('fileName', 'people.csv');
+        form.append('file', new Blob([`Name,Email,Role,Department\nNora,${createUniqueEmail()},,`]), 'people.csv');
+
+        expect((await admin.api.post('/users/import/preview', form)).status).toBe(200);
+    });
+
     test('invites nobody', async ({ organization: { admin } }) => {
         const email = createUniqueEmail();
 
