@@ -13,12 +13,13 @@ const HTTP_STATUS_BY_KIND = {
 
 /** A refused request. The app shows `message` and the values of `fields` to the user unchanged. */
 export class DomainError extends Error {
-    constructor({ kind, code, message, fields }) {
+    constructor({ kind, code, message, fields, retryAfterSeconds }) {
         super(message);
         this.name = 'DomainError';
         this.status = HTTP_STATUS_BY_KIND[kind];
         this.code = code;
         this.fields = fields;
+        this.retryAfterSeconds = retryAfterSeconds;
     }
 
     toJSON() {
@@ -26,8 +27,12 @@ export class DomainError extends Error {
     }
 }
 
+export function defineFieldRefusal(field, code, message) {
+    return { kind: 'invalid', code, message, fields: { [field]: message } };
+}
+
 export function createFieldError(field, code, message) {
-    return new DomainError({ kind: 'invalid', code, message, fields: { [field]: message } });
+    return new DomainError(defineFieldRefusal(field, code, message));
 }
 
 /** Throws the result of a guard, which is a refusal (`{ kind, code, message }`) or null. */

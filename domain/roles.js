@@ -9,12 +9,16 @@ export function canManage(user) {
     return user.role === 'manager' || isAdmin(user);
 }
 
-export function isActiveManager(user) {
-    return user.active && canManage(user);
-}
-
 export function hasProfile(user) {
     return isAdmin(user) || Boolean(user.role && user.departmentId);
+}
+
+export function hasActiveProfile(user) {
+    return user.active && hasProfile(user);
+}
+
+export function isActiveManager(user) {
+    return hasActiveProfile(user) && canManage(user);
 }
 
 export const ACCESS_REFUSALS = {

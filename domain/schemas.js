@@ -3,8 +3,8 @@ import { DomainError } from './errors.js';
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
-export const MIN_YEAR = 2000;
-export const MAX_YEAR = 2199;
+const MIN_YEAR = 2000;
+const MAX_YEAR = 2199;
 
 const TIMESTAMP_MESSAGE = 'Choose a date and time.';
 // The form resolver reports the message of a union's member, not that of the union.

@@ -1,7 +1,7 @@
 // The cursor of a list that is ordered by a timestamp and then by id. It identifies the first row of its page.
 export const TIME_CURSOR_PATTERN = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-export function encodeTimeCursor(timestamp, id) {
+function encodeTimeCursor(timestamp, id) {
     return `${Date.parse(timestamp)}_${id}`;
 }
 

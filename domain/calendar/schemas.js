@@ -11,8 +11,8 @@ import {
 import { taskRowSchema } from '../tasks/responseSchemas.js';
 import { TIME_CURSOR_PATTERN } from '../timeCursor.js';
 
-export const EVENT_LIMITS = { maxTitleLength: 120, maxLocationLength: 200 };
-export const MAX_CALENDAR_DAY_COUNT = 366;
+const EVENT_LIMITS = { maxTitleLength: 120, maxLocationLength: 200 };
+const MAX_CALENDAR_DAY_COUNT = 366;
 
 const eventFields = {
     title: createTextSchema('The title', { min: 1, max: EVENT_LIMITS.maxTitleLength }),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createPageQuerySchema, createPageSchema } from '../schemas.js';
 import { TIME_CURSOR_PATTERN } from '../timeCursor.js';
 
-export const NOTIFICATION_TYPES = ['task_assigned', 'deadline_soon', 'status_changed', 'approval_needed', 'event'];
+const NOTIFICATION_TYPES = ['task_assigned', 'deadline_soon', 'status_changed', 'approval_needed', 'event'];
 
 export const notificationQuerySchema = createPageQuerySchema(TIME_CURSOR_PATTERN);
 

@@ -1,6 +1,4 @@
-function defineFieldRefusal(field, code, message) {
-    return { kind: 'invalid', code, message, fields: { [field]: message } };
-}
+import { defineFieldRefusal } from '../errors.js';
 
 export const PEOPLE_REFUSALS = {
     wrongCredentials: {

@@ -7,7 +7,7 @@ import { createNameSchema, NAME_CURSOR_PATTERN } from './names.js';
 export const REMINDER_LEAD_HOURS = [1, 3, 24];
 /** `incomplete` lacks a role or department; `invited` has both, and no password yet. */
 export const USER_STATUSES = ['active', 'invited', 'incomplete', 'deactivated'];
-export const INVITATION_STATES = ['queued', 'undeliverable', 'sent', 'expired'];
+const INVITATION_STATES = ['queued', 'undeliverable', 'sent', 'expired'];
 
 const roleSchema = z.enum(ROLES, 'Choose staff, manager or administrator.');
 

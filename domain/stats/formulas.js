@@ -22,7 +22,7 @@ export function calculateChange(percent, previousPercent) {
 }
 
 /** The score is `approved × (onTime / approved)` with the share unrounded, which reduces to `onTime`. */
-export function calculateScore(counts) {
+function calculateScore(counts) {
     return counts.onTime;
 }
 

@@ -1,5 +1,5 @@
 /**
- * Returns `task` with one more activity entry. `command.actor` is null for a change that nobody made by hand.
+ * Returns `task` with one more activity entry. `command.actor` is null for an automatic change.
  *
  * `details` by action:
  * - created, started, submitted, cancelled: `{ round }`

@@ -1,5 +1,5 @@
 import { createFieldError, DomainError } from '../errors.js';
-import { hasProfile } from '../roles.js';
+import { hasActiveProfile } from '../roles.js';
 import { isSupervisorOf } from './access.js';
 import { TASK_REFUSALS } from './refusals.js';
 
@@ -17,7 +17,7 @@ export function isReplacement(task, assigneeIds, replaceableIds) {
 }
 
 function assertAssignable(person, actor) {
-    if (!person?.active || !hasProfile(person)) {
+    if (!person || !hasActiveProfile(person)) {
         throw createFieldError('assigneeIds', 'assignee_inactive', 'Tasks can only be assigned to active people.');
     }
     if (!isSupervisorOf(actor, person)) {

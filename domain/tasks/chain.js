@@ -1,5 +1,5 @@
 import { createFieldError, DomainError } from '../errors.js';
-import { hasProfile, isActiveManager } from '../roles.js';
+import { isActiveManager } from '../roles.js';
 import { wasEverAssignee } from './access.js';
 import { TASK_REFUSALS } from './refusals.js';
 import { createStage, reassignStage } from './stages.js';
@@ -9,13 +9,17 @@ function createChainError(code, message) {
     return createFieldError('approverIds', code, message);
 }
 
+/** Whether `editor` may name themselves as an approver. Holding a stage as deputy gives no such right. */
+export function canJoinChain(task, editor) {
+    return !wasEverSubmitted(task) || task.stages.map(getNamedApproverId).includes(editor.id);
+}
+
 function assertEligibleApprover(task, approverId, actor) {
     const person = task.people[approverId];
-    if (!person || !isActiveManager(person) || !hasProfile(person)) {
+    if (!person || !isActiveManager(person)) {
         throw createChainError('approver_ineligible', 'Approvers must be active managers or administrators.');
     }
-    const isActorNamed = task.stages.map(getNamedApproverId).includes(actor.id);
-    if (wasEverSubmitted(task) && approverId === actor.id && !isActorNamed) {
+    if (approverId === actor.id && !canJoinChain(task, actor)) {
         throw createChainError('approver_is_editor', "You can't add yourself once the task has been submitted.");
     }
 }

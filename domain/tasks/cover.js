@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createFieldError } from '../errors.js';
 import { createDateRangeSchema, getRangeBounds, getZonedDate, shiftDate } from '../periods.js';
-import { hasProfile, isActiveManager } from '../roles.js';
+import { isActiveManager } from '../roles.js';
 import { idSchema } from '../schemas.js';
 import { isAvailableManager, wasEverAssignee } from './access.js';
 import { logActivity } from './activity.js';
@@ -18,7 +18,7 @@ export const NO_COVER = { deputyId: null, awayStartsAt: null, awayEndsAt: null }
 
 /** Validates a cover and returns the user fields that store it. `deputy` is null if no such user exists. */
 export function buildCover({ actor, deputy, range, now, timeZone }) {
-    if (!deputy || deputy.id === actor.id || !isActiveManager(deputy) || !hasProfile(deputy)) {
+    if (!deputy || deputy.id === actor.id || !isActiveManager(deputy)) {
         throw createFieldError('deputyId', 'deputy_ineligible', 'Choose another active manager or administrator.');
     }
     const { startsAt, endsAt } = getRangeBounds(range, timeZone);

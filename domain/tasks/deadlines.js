@@ -5,11 +5,7 @@ import { checkDecideExtension, checkRequestExtension } from './guards.js';
 import { TASK_REFUSALS } from './refusals.js';
 
 export function checkFutureDeadline(deadline, now) {
-    if (new Date(deadline) > new Date(now)) {
-        return null;
-    }
-    const message = 'Choose a deadline in the future.';
-    return { kind: 'invalid', code: 'deadline_in_past', message, fields: { deadline: message } };
+    return new Date(deadline) > new Date(now) ? null : TASK_REFUSALS.deadlineInPast;
 }
 
 function isPostponement({ action, details }) {

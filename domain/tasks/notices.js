@@ -1,4 +1,4 @@
-// Who hears of a change to a task, and in which words. A draft is `{ userIds, type?, title, detail }`.
+// The recipients and texts of the notices about a task change. A draft is `{ userIds, type?, title, detail }`.
 import { formatTimestamp } from '../periods.js';
 import { isActiveManager, isAdmin } from '../roles.js';
 import { truncateText } from '../text.js';
@@ -15,7 +15,7 @@ import { getChainUserIds, getCurrentStage, isOpen, isPending, wasEverSubmitted }
 
 const MAX_BODY_LENGTH = 300;
 
-/** Admins hear only of what none of the others in `people` can act on, unless they created the task. */
+/** Admins other than the creator are included only if none of the other `people` satisfies `canAct`. */
 function selectResponsibleIds(task, people, canAct) {
     const closestPeople = people.filter((person) => !isAdmin(person) || person.id === task.createdBy);
     return (closestPeople.some(canAct) ? closestPeople : people).map(({ id }) => id);

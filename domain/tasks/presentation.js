@@ -11,7 +11,7 @@ function listReferencedUserIds(task) {
     ];
 }
 
-/** The API form of a task. `people` is cut down to those whom the task mentions. */
+/** The API form of a task. `people` holds only the users that the task references. */
 export function presentTask(task, now) {
     const people = {};
     for (const userId of new Set(listReferencedUserIds(task))) {

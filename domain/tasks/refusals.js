@@ -1,3 +1,4 @@
+import { defineFieldRefusal } from '../errors.js';
 import { TASK_LIMITS } from './constants.js';
 
 function defineRefusal(kind, code, message) {
@@ -35,6 +36,7 @@ export const TASK_REFUSALS = {
     extensionPending: defineRefusal('conflict', 'extension_pending', 'A request for more time is already waiting.'),
     extensionDecided: defineRefusal('conflict', 'extension_decided', 'This request has already been answered.'),
 
+    deadlineInPast: defineFieldRefusal('deadline', 'deadline_in_past', 'Choose a deadline in the future.'),
     resultMissing: defineRefusal('invalid', 'result_missing', 'Upload a result before you submit.'),
     tooManyAttachments: defineRefusal(
         'invalid',

@@ -150,10 +150,6 @@ const REQUEST_PREPARERS = {
     'DELETE /departments/:id': targetRecord(createEmptyDepartment),
 };
 
-export function getRouteName({ method, path }) {
-    return `${method.toUpperCase()} ${path}`;
-}
-
 /** Creates what the route acts on, and returns `{ method, path, query, body }`. */
 export async function prepareRequest(routeName, organization, server) {
     const [method, pattern] = routeName.split(' ');

@@ -1,6 +1,7 @@
 // Task set-up over the API. `organization` is the result of `createOrganization`.
 import { requireSuccess } from './apiClient.js';
 import { DAY_MS } from './clock.js';
+import { listNotifications } from './notifications.js';
 
 export const PDF_BYTES = Buffer.from(
     '%PDF-1.4\n1 0 obj\n<< /Type /Catalog >>\nendobj\ntrailer\n<< /Root 1 0 R >>\n%%EOF\n',
@@ -84,9 +85,8 @@ export async function listTaskIds(user, query) {
 }
 
 /** The user's notifications about `task`, newest first. */
-export async function listNotices(user, task) {
-    const { items } = await requireSuccess(user.api.get('/notifications'));
-    return items.filter(({ targetId }) => targetId === task.id);
+export function listNotices(user, task) {
+    return listNotifications(user, { targetId: task.id });
 }
 
 export async function listNoticeTitles(user, task) {

@@ -1,9 +1,10 @@
 import { expect } from 'vitest';
+import { getRouteName } from '../../dev/fake-server/routes.js';
 import { ROUTES } from '../../server/src/routes.js';
 import { ACCESS_TABLE, getAllowedUser, PERSON_KINDS } from '../support/accessTable.js';
 import { test } from '../support/apiTest.js';
 import { createUser } from '../support/people.js';
-import { getRouteName, prepareRequest, sendRequest } from '../support/routeRequests.js';
+import { prepareRequest, sendRequest } from '../support/routeRequests.js';
 
 async function createPeople(server, organization) {
     return {

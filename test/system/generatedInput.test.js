@@ -1,10 +1,11 @@
 import { errorResponseSchema } from '@countersign/domain/schemas.js';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { getRouteName } from '../../dev/fake-server/routes.js';
 import { ROUTES } from '../../server/src/routes.js';
 import { getAllowedUser } from '../support/accessTable.js';
 import { test } from '../support/apiTest.js';
-import { getRouteName, prepareRequest, sendRequest } from '../support/routeRequests.js';
+import { prepareRequest, sendRequest } from '../support/routeRequests.js';
 
 const SEED = 20270108;
 const RUNS_PER_FIELD = 10;

@@ -1,7 +1,7 @@
 import { applyEventCreation, applyEventEdit } from '@countersign/domain/calendar/events.js';
 import { CALENDAR_REFUSALS } from '@countersign/domain/calendar/refusals.js';
 import { getDayStart } from '@countersign/domain/periods.js';
-import { hasProfile } from '@countersign/domain/roles.js';
+import { hasActiveProfile } from '@countersign/domain/roles.js';
 import { getAudience } from '@countersign/domain/tasks/access.js';
 import { deriveRecordId, getIdempotencyKey } from '@countersign/server/src/http/idempotency.js';
 import { EVERYONE_TOPIC } from '@countersign/server/src/live/messages.js';
@@ -30,7 +30,7 @@ function saveEventChange(context, { event, notice }, actor) {
     context.store.events.set(event.id, event);
     publishEventChange(context, event.id);
     if (notice) {
-        const isRecipient = (user) => user.active && hasProfile(user) && user.id !== actor.id;
+        const isRecipient = (user) => hasActiveProfile(user) && user.id !== actor.id;
         const notices = listRecords(context.store.users, isRecipient).map(({ id }) => ({ ...notice, userId: id }));
         sendNotices(context, notices);
     }

@@ -1,5 +1,5 @@
 import { assertAllowed } from '@countersign/domain/errors.js';
-import { hasProfile } from '@countersign/domain/roles.js';
+import { hasActiveProfile } from '@countersign/domain/roles.js';
 import { checkTeamAccess, STATS_REFUSALS } from '@countersign/domain/stats/access.js';
 import {
     APPROVAL_WAIT_LIST_SIZE,
@@ -26,7 +26,7 @@ function buildPersonRow(context, user, tasks, figureNames) {
 
 /** Users who can be given tasks are listed even if they have none of `tasks`. */
 function isListed(user, tasks) {
-    return (user.active && hasProfile(user)) || figures.filterByAssignee(tasks, user).length > 0;
+    return hasActiveProfile(user) || figures.filterByAssignee(tasks, user).length > 0;
 }
 
 /** The team of an admin who has no department and names none is the whole organization. */

@@ -3,7 +3,7 @@ import { checkInvitationResend, checkUserUpdate, checkUserVisibility } from '@co
 import { getSearchName } from '@countersign/domain/people/names.js';
 import { PEOPLE_REFUSALS } from '@countersign/domain/people/refusals.js';
 import { USER_STATUSES, userOptionSchema } from '@countersign/domain/people/userSchemas.js';
-import { hasProfile, isActiveManager, isAdmin } from '@countersign/domain/roles.js';
+import { hasActiveProfile, isActiveManager, isAdmin } from '@countersign/domain/roles.js';
 import { compareNames } from '@countersign/domain/stats/formulas.js';
 import { isOpen, isPending } from '@countersign/domain/tasks/state.js';
 import { deriveRecordId, getIdempotencyKey } from '@countersign/server/src/http/idempotency.js';
@@ -24,9 +24,9 @@ function assertStorableFields(context, { id, email, departmentId }) {
 
 function isListed(actor, user, purpose) {
     if (purpose === 'approver') {
-        return isActiveManager(user) && hasProfile(user);
+        return isActiveManager(user);
     }
-    return checkUserVisibility(actor, user) === null && (!purpose || (user.active && hasProfile(user)));
+    return checkUserVisibility(actor, user) === null && (!purpose || hasActiveProfile(user));
 }
 
 function matchesSearch(user, { purpose, q = '' }) {

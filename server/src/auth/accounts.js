@@ -14,10 +14,6 @@ export function findAccountByUserId({ database }, userId) {
 
 /** Serializes changes to an account's password, codes and sessions. Returns its current `{ passwordHash }`. */
 export function lockAccount({ database }, accountId) {
-    return database.queryRow(
-        'SELECT password_hash AS "passwordHash" FROM accounts WHERE id = $accountId FOR NO KEY UPDATE',
-        {
-            accountId,
-        },
-    );
+    const sql = 'SELECT password_hash AS "passwordHash" FROM accounts WHERE id = $accountId FOR NO KEY UPDATE';
+    return database.queryRow(sql, { accountId });
 }

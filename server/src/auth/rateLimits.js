@@ -12,9 +12,7 @@ export const RATE_LIMITS = {
 function createRateLimitError({ msBeforeNext }) {
     const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
     const message = `Too many attempts. Try again in ${formatCount(Math.ceil(retryAfterSeconds / 60), 'minute')}.`;
-    return Object.assign(new DomainError({ kind: 'rateLimited', code: 'too_many_attempts', message }), {
-        retryAfterSeconds,
-    });
+    return new DomainError({ kind: 'rateLimited', code: 'too_many_attempts', message, retryAfterSeconds });
 }
 
 /** Bounds the key's length, and keeps addresses out of the table. */

@@ -1,7 +1,7 @@
 import { createHmac, randomUUID, timingSafeEqual } from 'node:crypto';
 import { CALENDAR_REFUSALS } from '@countersign/domain/calendar/refusals.js';
 import { DomainError } from '@countersign/domain/errors.js';
-import { hasProfile } from '@countersign/domain/roles.js';
+import { hasActiveProfile } from '@countersign/domain/roles.js';
 
 function signLinkId({ jwtSecret }, linkId) {
     return createHmac('sha256', jwtSecret).update(`calendar-link:${linkId}`).digest('base64url');
@@ -38,7 +38,7 @@ export async function revokeCalendarLink({ models }, actor) {
 export async function authenticateCalendarLink({ config, models }, credentials) {
     const link = isValidSecret(config, credentials) && (await models.CalendarLink.findByPk(credentials.linkId));
     const user = link && (await models.User.findByPk(link.userId, { raw: true }));
-    if (!user || !user.active || !hasProfile(user)) {
+    if (!user || !hasActiveProfile(user)) {
         throw new DomainError(CALENDAR_REFUSALS.linkNotFound);
     }
     return user;

@@ -1,10 +1,10 @@
-import { hasProfile } from '@countersign/domain/roles.js';
+import { hasActiveProfile } from '@countersign/domain/roles.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { isMailRejection, MAIL_LOCK_MINUTES, sendMail } from '../mail/sendMail.js';
 import { listDueUserIds, loadDigest, tryLockCursor, updateCursor } from './digestCursors.js';
 import { buildDigestContent } from './digestMail.js';
 
-export const UNREAD_DELAY_MINUTES = 10;
+const UNREAD_DELAY_MINUTES = 10;
 export const MAX_DIGEST_ITEM_COUNT = 20;
 const MIN_MAIL_INTERVAL_MINUTES = 10;
 const PERMANENT_REJECTION_RETRY_MINUTES = 6 * 60;
@@ -16,7 +16,7 @@ function getTimeIn({ getNow }, minutes) {
 /** Returns whether a mail was sent. */
 async function mailUnreadNotifications(context, userId, cutoff) {
     const user = await context.models.User.findByPk(userId, { raw: true });
-    if (!user.pushEnabled || !user.active || !hasProfile(user)) {
+    if (!user.pushEnabled || !hasActiveProfile(user)) {
         return false;
     }
     const digest = await loadDigest(context, userId, { cutoff, limit: MAX_DIGEST_ITEM_COUNT });

@@ -22,10 +22,10 @@ export async function getCover({ config, models, getNow }, actor) {
 
 export async function setCover(context, actor, { deputyId, from, to }) {
     const deputy = await context.models.User.findByPk(deputyId);
-    const circumstances = { deputy, now: context.getNow(), timeZone: context.config.timeZone };
-    const coverFields = buildCover({ actor, range: { from, to }, ...circumstances });
+    const coverOptions = { deputy, now: context.getNow(), timeZone: context.config.timeZone };
+    const coverFields = buildCover({ actor, range: { from, to }, ...coverOptions });
     await saveCover(context, actor, coverFields);
-    return presentCover(coverFields, circumstances);
+    return presentCover(coverFields, coverOptions);
 }
 
 export function endCover(context, actor) {
