@@ -132,3 +132,26 @@ CREATE TABLE attachments (
     created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX attachments_by_task ON attachments (task_id, created_at);
+
+-- One row. It rises with each change to a person that their tasks depend on.
+CREATE TABLE people_revision (revision bigint NOT NULL);
+INSERT INTO people_revision VALUES (0);
+
+-- Changes whenever the task or any person is written. Every write to a task updates its row, and so its xmin.
+CREATE FUNCTION get_task_revision(task_id uuid) RETURNS text STABLE LANGUAGE plpgsql AS $$
+BEGIN
+    RETURN concat((SELECT revision FROM people_revision), '/', (SELECT xmin FROM tasks WHERE id = task_id));
+END
+$$;
+
+-- Locks the task until the transaction ends, and returns its revision as of then. The task need not exist yet.
+CREATE FUNCTION lock_task(task_id uuid) RETURNS text LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_advisory_xact_lock_shared(hashtextextended('people', 0));
+    PERFORM FROM tasks WHERE id = task_id FOR UPDATE;
+    IF NOT FOUND THEN
+        PERFORM pg_advisory_xact_lock(hashtextextended(task_id::text, 0));
+    END IF;
+    RETURN get_task_revision(task_id);
+END
+$$;

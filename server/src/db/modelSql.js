@@ -37,7 +37,7 @@ export function buildColumnsSql(model, alias, excludedNames = []) {
 }
 
 /** Inserts or updates the records in the JSON parameter `$upsert<Model>`. Each record must have every attribute. */
-export const buildUpsertSql = memoizeByArgument((model) => {
+export function buildUpsertSql(model, conditionSql) {
     const attributes = Object.values(model.getAttributes());
     const listColumns = (selected) => selected.map(({ field }) => `"${field}"`).join(', ');
     const recordShape = attributes.map(({ fieldName, type }) => `"${fieldName}" ${type.toSql()}`).join(', ');
@@ -46,7 +46,7 @@ export const buildUpsertSql = memoizeByArgument((model) => {
         .map(({ field }) => `"${field}" = excluded."${field}"`);
     return `
         INSERT INTO ${model.getTableName()} (${listColumns(attributes)})
-        SELECT * FROM json_to_recordset($upsert${model.name}) AS record(${recordShape})
+        SELECT * FROM json_to_recordset($upsert${model.name}) AS record(${recordShape}) WHERE ${conditionSql}
         ON CONFLICT (${listColumns(attributes.filter(({ primaryKey }) => primaryKey))})
         DO UPDATE SET ${assignments.join(', ')}`;
-});
+}

@@ -4,56 +4,60 @@ import { presentTask } from '@countersign/domain/tasks/presentation.js';
 import { applyAction, applyCreation, assertVisible } from '@countersign/domain/tasks/transitions.js';
 import { createId } from '../db/ids.js';
 import { deriveRecordId } from '../http/idempotency.js';
-import { loadPeopleForWrite, loadTask, loadTaskForWrite } from './loading.js';
-import { lockPeopleShared, lockTask } from './locks.js';
+import { loadPeopleForCreation, loadTask, loadTaskForWrite } from './loading.js';
+import { lockTask } from './locks.js';
+import { getTask } from './queries.js';
 import { destroyTask, saveTransition } from './saving.js';
 
-/** Call it after taking the locks, so that times rise in the order in which writes are applied. */
+/** Call it after loading the task, so that times rise in the order in which writes are applied. */
 export function buildCommand({ config, getNow }, actor, input) {
     return { actor, input, now: getNow(), timeZone: config.timeZone, createId };
 }
 
-function listInputUserIds({ actor, input }) {
+function listInputUserIds(actor, input) {
     return [actor.id, ...(input.assigneeIds ?? []), ...(input.approverIds ?? [])];
 }
 
-/** Applies an action of domain/tasks to a task in one transaction, and returns the task in its API form. */
-export function runTaskAction(context, { taskId, actor, action, input = {} }) {
-    return context.database.runInTransaction(async () => {
-        await lockTask(context, taskId);
+/**
+ * Applies an action of domain/tasks to a task, and returns the task in its API form.
+ * If another write commits between the load and the save, the action is applied again to the result of that write.
+ */
+export async function runTaskAction(context, { taskId, actor, action, input = {} }) {
+    while (true) {
+        const { task, revision } = await loadTaskForWrite(context, taskId, listInputUserIds(actor, input));
         const command = buildCommand(context, actor, input);
-        const task = await loadTaskForWrite(context, taskId, { now: command.now, userIds: listInputUserIds(command) });
         const transition = applyAction(task, action, command);
-        await saveTransition(context, transition);
-        return presentTask(transition.after, command.now);
-    });
-}
-
-/** Waits for a concurrent attempt with the same idempotency key, and returns the task that an attempt created. */
-async function findEarlierAttempt(context, taskId) {
-    await context.database.acquireLock(taskId);
-    return loadTask(context, taskId);
-}
-
-export function createTask(context, { actor, input, idempotencyKey }) {
-    const id = deriveRecordId(idempotencyKey, 'task', actor.id);
-    return context.database.runInTransaction(async () => {
-        await lockPeopleShared(context);
-        const command = buildCommand(context, actor, input);
-        const existingTask = idempotencyKey && (await findEarlierAttempt(context, id));
-        if (existingTask) {
-            return presentTask(existingTask, command.now);
+        if (await saveTransition(context, transition, revision)) {
+            return presentTask(transition.after, command.now);
         }
-        const people = await loadPeopleForWrite(context, { now: command.now, userIds: listInputUserIds(command) });
+    }
+}
+
+/** Returns the task of an earlier attempt with the same `idempotencyKey`, if there was one. */
+export async function createTask(context, { actor, input, idempotencyKey }) {
+    const id = deriveRecordId(idempotencyKey, 'task', actor.id);
+    while (true) {
+        const { people, revision, taskExists } = await loadPeopleForCreation(
+            context,
+            id,
+            listInputUserIds(actor, input),
+        );
+        if (taskExists) {
+            return getTask(context, actor, id);
+        }
+        const command = buildCommand(context, actor, input);
         const transition = applyCreation({ id, people }, command);
-        await saveTransition(context, transition);
-        return presentTask(transition.after, command.now);
-    });
+        if (await saveTransition(context, transition, revision)) {
+            return presentTask(transition.after, command.now);
+        }
+    }
 }
 
 /** Creates a separate task for each assignee: all of them, or none. */
 export function createTaskPerAssignee(context, { actor, input, idempotencyKey }) {
     return context.database.runInTransaction(async () => {
+        // Two attempts with one key could otherwise lock the same tasks in opposite orders.
+        await context.database.acquireLock(`taskBatch:${actor.id}`);
         const tasks = [];
         for (const assigneeId of input.assigneeIds) {
             const task = await createTask(context, {

@@ -38,19 +38,24 @@ function buildTaskSql(models, userIdsSql) {
             WHERE c.task_id = t.id ORDER BY ${orderSql}`;
         return `${buildJsonArraySql(selectSql)} AS ${name}`;
     });
-    return markPrepared(`
+    return `
         SELECT to_json(task) AS task FROM (
             SELECT ${buildColumnsSql(models.Task, 't', LIST_ONLY_ATTRIBUTES)}, ${collectionColumns.join(', ')},
                 (${buildPeopleSql(userIdsSql)}) AS people
             FROM tasks t WHERE t.id = $taskId
-        ) task`);
+        ) task`;
 }
 
-const getReadSql = memoizeByArgument((models) => buildTaskSql(models, MENTIONED_USER_IDS_SQL));
-const getWriteSql = memoizeByArgument((models) =>
-    buildTaskSql(models, buildRelatedUserIdsSql(`${MENTIONED_USER_IDS_SQL} || $userIds::uuid[]`)),
-);
-const PEOPLE_SQL = markPrepared(buildPeopleSql(buildRelatedUserIdsSql('$userIds::uuid[]')));
+const REVISION_SQL = 'get_task_revision($taskId) AS revision';
+
+const getReadSql = memoizeByArgument((models) => markPrepared(buildTaskSql(models, MENTIONED_USER_IDS_SQL)));
+const getWriteSql = memoizeByArgument((models) => {
+    const userIdsSql = buildRelatedUserIdsSql(`${MENTIONED_USER_IDS_SQL} || $userIds::uuid[]`);
+    return markPrepared(`SELECT (${buildTaskSql(models, userIdsSql)}) AS task, ${REVISION_SQL}`);
+});
+const CREATION_SQL = markPrepared(`
+    SELECT (${buildPeopleSql(buildRelatedUserIdsSql('$userIds::uuid[]'))}) AS people, ${REVISION_SQL},
+        EXISTS (SELECT FROM tasks WHERE id = $taskId) AS "taskExists"`);
 
 /** Returns the task, or null. It checks no permission. */
 export async function loadTask({ database, models, getNow }, taskId) {
@@ -58,13 +63,15 @@ export async function loadTask({ database, models, getNow }, taskId) {
     return row?.task ?? null;
 }
 
-/** Like `loadTask`, with everyone in `people` whom a write needs. `userIds` are the users that the input names. */
-export async function loadTaskForWrite({ database, models }, taskId, { now, userIds = [] }) {
-    const row = await database.queryRow(getWriteSql(models), { taskId, now, userIds });
-    return row?.task ?? null;
+/**
+ * Returns `{ task, revision }`, with everyone in `task.people` whom a write needs.
+ * `userIds` are the users that the input names.
+ */
+export function loadTaskForWrite({ database, models, getNow }, taskId, userIds = []) {
+    return database.queryRow(getWriteSql(models), { taskId, userIds, now: getNow() });
 }
 
-export async function loadPeopleForWrite({ database }, { now, userIds }) {
-    const { people } = await database.queryRow(PEOPLE_SQL, { now, userIds });
-    return people;
+/** Returns `{ people, revision, taskExists }` for a task that is about to be created. */
+export function loadPeopleForCreation({ database, getNow }, taskId, userIds) {
+    return database.queryRow(CREATION_SQL, { taskId, userIds, now: getNow() });
 }

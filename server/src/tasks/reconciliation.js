@@ -20,8 +20,9 @@ async function reconcileTasks(context, { userId, actor }) {
     const { now } = command;
     await database.queryRows(`UPDATE users SET away_applied = ${IS_AWAY_SQL} WHERE id = $userId`, { userId, now });
     for (const { id } of await database.queryRows(AFFECTED_TASKS_SQL, { userId })) {
-        const task = await loadTaskForWrite(context, id, { now });
-        await saveTransition(context, applyPeopleChange(task, command));
+        // The people lock keeps other writes out, so the revision always matches.
+        const { task, revision } = await loadTaskForWrite(context, id);
+        await saveTransition(context, applyPeopleChange(task, command), revision);
     }
 }
 

@@ -5,6 +5,7 @@ import { saveChanges } from '../db/saveChanges.js';
 import { enqueueJob } from '../jobs/queue.js';
 import { ADMINS_TOPIC, getManagersTopic, getUserTopic, publishMessages } from '../live/messages.js';
 import { buildNotification, buildNotificationMessage } from '../notifications/records.js';
+import { buildRevisionPrecondition } from './locks.js';
 import { TASK_COLLECTIONS } from './models.js';
 
 export function buildTaskRecord(task) {
@@ -40,21 +41,24 @@ function listRemovedRecords({ before, after }, name) {
     return before?.[name].filter(({ id }) => !remainingIds.has(id)) ?? [];
 }
 
-async function enqueueFileDeletion(context, attachments) {
-    if (attachments.length > 0) {
-        await enqueueJob(context, 'deleteFiles', { storageKeys: attachments.map(({ storageKey }) => storageKey) });
-    }
+function buildFileDeletionJobs(attachments) {
+    const storageKeys = attachments.map(({ storageKey }) => storageKey);
+    return storageKeys.length > 0 ? [{ name: 'deleteFiles', payload: { storageKeys } }] : [];
 }
 
-/** Saves a transition of domain/tasks/transitions.js with its notifications and live messages. */
-export async function saveTransition(context, transition) {
+/**
+ * Saves a transition of domain/tasks/transitions.js with its notifications, jobs and live messages.
+ * Returns false, and saves nothing, if the task is no longer at `revision`.
+ */
+export async function saveTransition(context, transition, revision) {
     const { before, after, notices } = transition;
     if (after === before) {
-        return;
+        return true;
     }
     const { models } = context;
     const notifications = notices.map((notice) => buildNotification(notice, after.updatedAt));
-    await saveChanges(context, {
+    return saveChanges(context, {
+        precondition: buildRevisionPrecondition(after.id, revision),
         upserts: [
             { model: models.Task, records: [buildTaskRecord(after)] },
             { model: models.Notification, records: notifications },
@@ -67,9 +71,9 @@ export async function saveTransition(context, transition) {
             model: models[modelName],
             ids: listRemovedRecords(transition, name).map(({ id }) => id),
         })),
+        jobs: buildFileDeletionJobs(listRemovedRecords(transition, 'attachments')),
         messages: [buildTaskMessage([after, before].filter(Boolean)), ...notifications.map(buildNotificationMessage)],
     });
-    await enqueueFileDeletion(context, listRemovedRecords(transition, 'attachments'));
 }
 
 export async function destroyTask(context, task) {
@@ -79,5 +83,7 @@ export async function destroyTask(context, task) {
         { taskId: task.id },
     );
     await publishMessages(context, [buildTaskMessage([task]), ...notifications.map(buildNotificationMessage)]);
-    await enqueueFileDeletion(context, task.attachments);
+    for (const { name, payload } of buildFileDeletionJobs(task.attachments)) {
+        await enqueueJob(context, name, payload);
+    }
 }
