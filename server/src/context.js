@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import { createAccessTokens } from './auth/accessTokens.js';
-import { authenticateRequest } from './auth/authenticate.js';
+import { createAuthenticator } from './auth/authenticate.js';
 import { connectDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createStreamHub } from './live/streamHub.js';
@@ -17,14 +17,15 @@ export async function createContext({
     accessTokenTtlSeconds,
 }) {
     const database = connectDatabase(config.databaseUrl);
+    const accessTokens = createAccessTokens({ secret: config.jwtSecret, ttlSeconds: accessTokenTtlSeconds });
     const context = {
         config,
         getNow,
         logger,
         database,
         models: database.sequelize.models,
-        accessTokens: createAccessTokens({ secret: config.jwtSecret, ttlSeconds: accessTokenTtlSeconds }),
-        authenticateRequest: (request) => authenticateRequest(context, request),
+        accessTokens,
+        authenticateRequest: createAuthenticator({ accessTokens, database }),
         streamHub: createStreamHub(),
     };
     for (const subject of SUBJECTS) {
