@@ -1,21 +1,15 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
 import { ConfigError } from './config.js';
 import { createContext } from './context.js';
+import { createHttpServer } from './http/httpServer.js';
 import { startWorker } from './jobs/worker.js';
 import { startListener } from './live/listener.js';
 import { ROUTES } from './routes.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
-const HTTP_OPTIONS = {
-    // Longer than a proxy's usual 60 s, so that the proxy never reuses a socket that the server is closing.
-    keepAliveTimeout: 75_000,
-    // Node's default of 5 minutes would cut a slow upload that still makes progress.
-    requestTimeout: 3_600_000,
-};
 
 async function listen(httpServer, { host, port }) {
     try {
@@ -42,7 +36,7 @@ async function drainConnections(httpServer, streamHub) {
 export async function startServer({ sweepIntervalMs, ...contextOptions }) {
     const context = await createContext(contextOptions);
     const listener = await startListener(context);
-    const httpServer = http.createServer(HTTP_OPTIONS, createApp(context, ROUTES));
+    const httpServer = createHttpServer(createApp(context, ROUTES));
     const worker = await startWorker(context, { sweepIntervalMs });
     const url = await listen(httpServer, context.config);
     context.logger.info({ url }, 'Server started');
