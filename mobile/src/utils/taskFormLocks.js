@@ -1,6 +1,7 @@
+import { canJoinChain } from '@countersign/domain/tasks/chain.js';
 import { TASK_LIMITS } from '@countersign/domain/tasks/constants.js';
 import { TASK_REFUSALS } from '@countersign/domain/tasks/refusals.js';
-import { getChainUserIds, isPending, wasEverSubmitted } from '@countersign/domain/tasks/state.js';
+import { isPending, wasEverSubmitted } from '@countersign/domain/tasks/state.js';
 
 /** What the task form restricts, by field name. `reason` is shown to the user, and is null without a lock. */
 export const NO_LOCKS = {
@@ -30,7 +31,7 @@ function getApproverLock(task, user) {
         reason: 'This task has been submitted, so you can only add approvers or replace those who have not decided.',
         fixedCount: task.stages.filter((stage) => !isPending(stage)).length,
         minCount: task.stages.length,
-        excludedIds: getChainUserIds(task.stages).includes(user.id) ? excludedIds : [...excludedIds, user.id],
+        excludedIds: canJoinChain(task, user) ? excludedIds : [...excludedIds, user.id],
     };
 }
 
