@@ -42,7 +42,7 @@ test('shows a title that is too short without sending it', async () => {
 
     await pressSave();
 
-    expect(await screen.findByText('The title needs at least 3 characters.')).toBeOnTheScreen();
+    expect(await screen.findByText('The title is required.')).toBeOnTheScreen();
     expect(handleCreation).not.toHaveBeenCalled();
 });
 
