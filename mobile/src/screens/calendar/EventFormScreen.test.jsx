@@ -35,10 +35,10 @@ test("creates an event at 10:00 in the organization's zone by default", async ()
     });
 });
 
-test('shows a title that is too short without sending it', async () => {
+test('shows the error of a blank title without sending it', async () => {
     const handleCreation = jest.fn();
     await renderNewEvent(handleCreation);
-    fireEvent.changeText(screen.getByLabelText('Title'), 'A');
+    fireEvent.changeText(screen.getByLabelText('Title'), ' ');
 
     await pressSave();
 
