@@ -39,6 +39,10 @@ test('a broken percent-encoding in the path is refused as unreadable', async ({ 
     expect(await organization.staff.api.get('/tasks/%E0%A4%A')).toMatchObject(buildRefusal(400, 'malformed_request'));
 });
 
+test('a query parameter without a value counts as absent', async ({ organization }) => {
+    expect((await organization.staff.api.get('/tasks?cursor=&status=')).status).toBe(200);
+});
+
 test('an unknown route gets a JSON error', async ({ server }) => {
     expect(await server.api.get('/nothing')).toMatchObject(buildRefusal(404, 'not_found'));
 });

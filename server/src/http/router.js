@@ -27,6 +27,11 @@ function parseParams(params) {
     return { ...params, id };
 }
 
+/** A parameter without a value counts as absent. */
+function parseQuery(schema, query) {
+    return parseInput(schema, Object.fromEntries(Object.entries(query).filter(([, value]) => value !== '')));
+}
+
 async function readBody(schema, request, response) {
     if (request.is('json') === false && request.headers['content-length'] !== '0') {
         throw new DomainError(HTTP_REFUSALS.notJson);
@@ -56,7 +61,7 @@ function createHandler(context, route) {
         response.locals.userId = actor?.id;
         const params = parseParams(request.params);
         response.locals.resourceId = params.id;
-        const query = route.query && parseInput(route.query, request.query);
+        const query = route.query && parseQuery(route.query, request.query);
         const body = route.body && (await readBody(route.body, request, response));
         const result = await route.handle(context, { actor, params, query, body, request, response });
         if (!route.responseType) {

@@ -8,7 +8,7 @@ import { buildNotification, buildNotificationMessage } from '../notifications/re
 import { buildRevisionPrecondition } from './locks.js';
 import { TASK_COLLECTIONS } from './models.js';
 
-export function buildTaskRecord(task) {
+function buildTaskRecord(task) {
     const { steps, stages, decisions, attachments, activity, people, ...columns } = task;
     return {
         ...columns,
