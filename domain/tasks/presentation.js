@@ -11,14 +11,22 @@ function listReferencedUserIds(task) {
     ];
 }
 
+function presentPerson({ id, fullName, role, departmentId, active, away }) {
+    return { id, fullName, role, departmentId, active, away };
+}
+
+export function indexPeople(people) {
+    // Without a prototype V8 makes a hash table, and not a hidden class for each combination of ids.
+    const peopleById = Object.create(null);
+    for (const person of people) {
+        peopleById[person.id] = person;
+    }
+    return peopleById;
+}
+
 /** The API form of a task. `people` holds only the users that the task references. */
 export function presentTask(task, now) {
-    // Without a prototype V8 makes a hash table, and not a hidden class for each combination of ids.
-    const people = Object.create(null);
-    for (const userId of new Set(listReferencedUserIds(task))) {
-        const { id, fullName, role, departmentId, active, away } = task.people[userId];
-        people[id] = { id, fullName, role, departmentId, active, away };
-    }
+    const people = indexPeople(listReferencedUserIds(task).map((id) => presentPerson(task.people[id])));
     return {
         assignees: task.assigneeIds.map((id) => ({ id, fullName: people[id].fullName })),
         overdue: isOverdue(task, now),

@@ -1,4 +1,5 @@
-// Reads a whole task, in the form that domain/tasks works on, with one statement.
+// Reads whole tasks, in the form that domain/tasks works on, with one statement.
+import { indexPeople } from '@countersign/domain/tasks/presentation.js';
 import { buildColumnsSql, buildJsonArraySql, memoizeByArgument } from '../db/modelSql.js';
 import { markPrepared } from '../db/preparedStatements.js';
 import { LIST_ONLY_ATTRIBUTES, TASK_COLLECTIONS } from './models.js';
@@ -12,25 +13,23 @@ const MENTIONED_USER_IDS_SQL = `
         UNION ALL SELECT actor_id FROM activity_entries WHERE task_id = t.id)`;
 
 function buildPeopleSql(userIdsSql) {
-    return `
-        SELECT coalesce(json_object_agg(id, person), '{}') AS people
-        FROM (
-            SELECT id, full_name AS "fullName", role, department_id AS "departmentId", active,
-                ${IS_AWAY_SQL} AS away, deputy_id AS "deputyId"
-            FROM users WHERE id = ANY(${userIdsSql})
-        ) person`;
+    return buildJsonArraySql(`
+        SELECT id, full_name AS "fullName", role, department_id AS "departmentId", active,
+            ${IS_AWAY_SQL} AS away, deputy_id AS "deputyId"
+        FROM users WHERE id = ANY(${userIdsSql})`);
 }
 
 /** Adds those whom a write may bring in: deputies, department managers and admins. */
-function buildRelatedUserIdsSql(userIdsSql) {
-    return `ARRAY(
+function buildRelatedPeopleSql(userIdsSql) {
+    return buildPeopleSql(`ARRAY(
         SELECT unnest(ARRAY[u.id, u.deputy_id]
             || ARRAY(SELECT id FROM users WHERE department_id = u.department_id AND role = 'manager'))
         FROM users u WHERE u.id = ANY(${userIdsSql})
-        UNION ALL SELECT id FROM users WHERE role = 'admin')`;
+        UNION ALL SELECT id FROM users WHERE role = 'admin')`);
 }
 
-function buildTaskSql(models, userIdsSql) {
+/** The `tasks` row `t` with its collections, as JSON. */
+function buildTaskJsonSql(models) {
     const collectionColumns = TASK_COLLECTIONS.map(({ name, modelName, orderSql }) => {
         const model = models[modelName];
         const selectSql = `
@@ -38,40 +37,55 @@ function buildTaskSql(models, userIdsSql) {
             WHERE c.task_id = t.id ORDER BY ${orderSql}`;
         return `${buildJsonArraySql(selectSql)} AS ${name}`;
     });
-    return `
-        SELECT to_json(task) AS task FROM (
-            SELECT ${buildColumnsSql(models.Task, 't', LIST_ONLY_ATTRIBUTES)}, ${collectionColumns.join(', ')},
-                (${buildPeopleSql(userIdsSql)}) AS people
-            FROM tasks t WHERE t.id = $taskId
-        ) task`;
+    const columnsSql = [buildColumnsSql(models.Task, 't', LIST_ONLY_ATTRIBUTES), ...collectionColumns].join(', ');
+    return `(SELECT to_json(task) FROM (SELECT ${columnsSql}) task)`;
 }
 
-const REVISION_SQL = 'get_task_revision($taskId) AS revision';
-
-const getReadSql = memoizeByArgument((models) => markPrepared(buildTaskSql(models, MENTIONED_USER_IDS_SQL)));
-const getWriteSql = memoizeByArgument((models) => {
-    const userIdsSql = buildRelatedUserIdsSql(`${MENTIONED_USER_IDS_SQL} || $userIds::uuid[]`);
-    return markPrepared(`SELECT (${buildTaskSql(models, userIdsSql)}) AS task, ${REVISION_SQL}`);
+const getStatements = memoizeByArgument((models) => {
+    const taskSql = `${buildTaskJsonSql(models)} AS task`;
+    const writeSql = `
+        SELECT ${taskSql}, ${buildRelatedPeopleSql(`${MENTIONED_USER_IDS_SQL} || $userIds::uuid[]`)} AS people,
+            get_task_revision(t.id) AS revision
+        FROM tasks t`;
+    return {
+        read: markPrepared(
+            `SELECT ${taskSql}, ${buildPeopleSql(MENTIONED_USER_IDS_SQL)} AS people FROM tasks t WHERE t.id = $taskId`,
+        ),
+        write: markPrepared(`${writeSql} WHERE t.id = $taskId`),
+        writeMany: `${writeSql} WHERE t.id = ANY($taskIds)`,
+    };
 });
+
 const CREATION_SQL = markPrepared(`
-    SELECT (${buildPeopleSql(buildRelatedUserIdsSql('$userIds::uuid[]'))}) AS people, ${REVISION_SQL},
+    SELECT ${buildRelatedPeopleSql('$userIds::uuid[]')} AS people, get_task_revision($taskId) AS revision,
         EXISTS (SELECT FROM tasks WHERE id = $taskId) AS "taskExists"`);
+
+function assembleTask({ task, people }) {
+    return Object.assign(task, { people: indexPeople(people) });
+}
 
 /** Returns the task, or null. It checks no permission. */
 export async function loadTask({ database, models, getNow }, taskId) {
-    const row = await database.queryRow(getReadSql(models), { taskId, now: getNow() });
-    return row?.task ?? null;
+    const row = await database.queryRow(getStatements(models).read, { taskId, now: getNow() });
+    return row && assembleTask(row);
 }
 
 /**
- * Returns `{ task, revision }`, with everyone in `task.people` whom a write needs.
+ * Returns `{ task, revision }`, with everyone in `task.people` whom a write needs. `task` is null if it is missing.
  * `userIds` are the users that the input names.
  */
-export function loadTaskForWrite({ database, models, getNow }, taskId, userIds = []) {
-    return database.queryRow(getWriteSql(models), { taskId, userIds, now: getNow() });
+export async function loadTaskForWrite({ database, models, getNow }, taskId, userIds) {
+    const row = await database.queryRow(getStatements(models).write, { taskId, userIds, now: getNow() });
+    return { task: row && assembleTask(row), revision: row?.revision };
+}
+
+export async function loadTasksForWrite({ database, models, getNow }, taskIds) {
+    const rows = await database.queryRows(getStatements(models).writeMany, { taskIds, userIds: [], now: getNow() });
+    return rows.map((row) => ({ task: assembleTask(row), revision: row.revision }));
 }
 
 /** Returns `{ people, revision, taskExists }` for a task that is about to be created. */
-export function loadPeopleForCreation({ database, getNow }, taskId, userIds) {
-    return database.queryRow(CREATION_SQL, { taskId, userIds, now: getNow() });
+export async function loadPeopleForCreation({ database, getNow }, taskId, userIds) {
+    const row = await database.queryRow(CREATION_SQL, { taskId, userIds, now: getNow() });
+    return { ...row, people: indexPeople(row.people) };
 }

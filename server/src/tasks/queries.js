@@ -29,7 +29,7 @@ export function listTasks(context, actor, query) {
     return queryTaskPage(context, {
         source: buildScopeSource(scope, actor, context.models),
         conditions: buildFilterConditions(query),
-        bind: { ...bindActor(actor), status, priority, searchText: q && foldCase(q) },
+        bind: { status, priority, searchText: q && foldCase(q), ...bindActor(actor) },
         limit,
         cursor,
     });

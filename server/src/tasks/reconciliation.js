@@ -1,7 +1,7 @@
 import { applyPeopleChange } from '@countersign/domain/tasks/transitions.js';
 import { buildCommand } from './commands.js';
 import { IS_OPEN_SQL } from './conditions.js';
-import { IS_AWAY_SQL, loadTaskForWrite } from './loading.js';
+import { IS_AWAY_SQL, loadTasksForWrite } from './loading.js';
 import { lockPeopleExclusively } from './locks.js';
 import { saveTransition } from './saving.js';
 
@@ -19,9 +19,9 @@ async function reconcileTasks(context, { userId, actor }) {
     const command = buildCommand(context, actor);
     const { now } = command;
     await database.queryRows(`UPDATE users SET away_applied = ${IS_AWAY_SQL} WHERE id = $userId`, { userId, now });
-    for (const { id } of await database.queryRows(AFFECTED_TASKS_SQL, { userId })) {
+    const taskIds = (await database.queryRows(AFFECTED_TASKS_SQL, { userId })).map(({ id }) => id);
+    for (const { task, revision } of await loadTasksForWrite(context, taskIds)) {
         // The people lock keeps other writes out, so the revision always matches.
-        const { task, revision } = await loadTaskForWrite(context, id);
         await saveTransition(context, applyPeopleChange(task, command), revision);
     }
 }

@@ -39,6 +39,6 @@ export async function queryTaskPage({ database, getNow }, { source, conditions =
     const [cursorKey, cursorId] = cursor?.split('_') ?? [];
     const cursorConditions = cursor ? [`(${source.sortKey}, ${source.taskId}) >= ($cursorKey, $cursorId)`] : [];
     const sql = buildPageSql(source, [...conditions, ...cursorConditions]);
-    const { items, nextCursor } = await database.queryRow(sql, { ...bind, now: getNow(), limit, cursorKey, cursorId });
+    const { items, nextCursor } = await database.queryRow(sql, { now: getNow(), limit, cursorKey, cursorId, ...bind });
     return `{"items":${items},"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
