@@ -31,8 +31,12 @@ CREATE TABLE account_codes (
     code_hash text,
     expires_at timestamptz(3),
     failed_attempt_count integer NOT NULL DEFAULT 0,
+    -- No server starts to mail the code before this time. Null once it is sent or given up.
+    next_mail_at timestamptz(3) DEFAULT '-infinity',
+    rejection_count integer NOT NULL DEFAULT 0,
     UNIQUE (account_id, purpose)
 );
+CREATE INDEX account_codes_unsent ON account_codes (next_mail_at) WHERE next_mail_at IS NOT NULL;
 
 -- The columns that rate-limiter-flexible expects.
 CREATE TABLE rate_limits (

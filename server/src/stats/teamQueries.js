@@ -3,9 +3,10 @@ import { checkTeamAccess, STATS_REFUSALS } from '@countersign/domain/stats/acces
 import { TEAM_FIGURES } from '@countersign/domain/stats/constants.js';
 import { comparePeople } from '@countersign/domain/stats/formulas.js';
 import { buildJsonArraySql } from '../db/modelSql.js';
+import { IS_OPEN_ASSIGNMENT_SQL } from '../tasks/conditions.js';
 import { buildAssignmentSource } from '../tasks/scopes.js';
 import { queryTaskPage } from '../tasks/taskPages.js';
-import { IS_OPEN_ASSIGNMENT_SQL, JOIN_ASSIGNED_TASK_SQL } from './assignments.js';
+import { JOIN_ASSIGNED_TASK_SQL } from './assignments.js';
 import {
     buildCountsSql,
     buildJoinedCountsSql,

@@ -9,3 +9,6 @@ export const IS_FLAGGED_SQL = `(t.flags <> '[]')`;
 
 /** The `sort_key` of an open task is its deadline in epoch milliseconds. That of a closed task is this minus it. */
 export const CLOSED_SORT_KEY_BASE = 1e14;
+
+/** Like IS_OPEN_SQL, but on the `task_assignees` row `a`, whose index can answer it. */
+export const IS_OPEN_ASSIGNMENT_SQL = `a.sort_key < ${CLOSED_SORT_KEY_BASE / 2}`;

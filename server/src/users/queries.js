@@ -7,7 +7,7 @@ import { ACCESS_REFUSALS, hasProfile, isAdmin } from '@countersign/domain/roles.
 import { IS_CODE_VALID_SQL } from '../auth/codes.js';
 import { buildTimestampSql } from '../db/modelSql.js';
 import { queryPageByName } from '../db/namedRecords.js';
-import { IS_OPEN_SQL, IS_WORKLOAD_SQL } from '../tasks/conditions.js';
+import { IS_OPEN_ASSIGNMENT_SQL, IS_OPEN_SQL, IS_WORKLOAD_SQL } from '../tasks/conditions.js';
 
 const USERS_SQL = 'users u LEFT JOIN accounts a ON a.id = u.auth_id LEFT JOIN departments d ON d.id = u.department_id';
 /** The SQL counterpart of `hasProfile`. */
@@ -39,8 +39,8 @@ const RECORD_COLUMNS_SQL = `${OPTION_COLUMNS_SQL},
 const USER_COLUMNS_SQL = `${RECORD_COLUMNS_SQL}, ${STATUS_SQL} AS status, ${INVITATION_SQL} AS invitation`;
 
 const WORKLOAD_SQL = `(
-    SELECT count(*)::int FROM task_assignees ta JOIN tasks t ON t.id = ta.task_id
-    WHERE ta.user_id = u.id AND ${IS_WORKLOAD_SQL})`;
+    SELECT count(*)::int FROM task_assignees a JOIN tasks t ON t.id = a.task_id
+    WHERE a.user_id = u.id AND ${IS_OPEN_ASSIGNMENT_SQL} AND ${IS_WORKLOAD_SQL})`;
 
 const FILTER_CONDITIONS = {
     role: 'u.role = $role',
