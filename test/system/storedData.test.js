@@ -11,7 +11,7 @@ const RELEASE_MIGRATIONS = [
     '001-people.sql',
     '002-tasks.sql',
     '003-notifications.sql',
-    '004-events.sql',
+    '004-calendar.sql',
     '005-stats.sql',
 ];
 
