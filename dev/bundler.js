@@ -7,7 +7,12 @@ const POLL_INTERVAL_MS = 500;
 /** Starts Expo's development server for dev/app and returns its process. */
 export function startBundler({ appPort, publicHost, isLan, apiUrl }) {
     return spawnExpo('dev', ['start', '--port', String(appPort), isLan ? '--lan' : '--localhost'], {
-        environment: { API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
+        environment: {
+            API_URL: apiUrl,
+            REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+            // Otherwise Metro builds each lazy screen and sheet only when it is first opened, which takes up to a minute.
+            EXPO_NO_METRO_LAZY: '1',
+        },
         stdio: ['ignore', 'inherit', 'inherit'],
     });
 }

@@ -1,13 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { homedir } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { dropDatabase, ensureDatabase } from './postgres.js';
 
 export const DATABASE_NAME = 'countersign_dev';
 
-const DATA_DIRECTORY = fileURLToPath(new URL('../.data/dev', import.meta.url));
+// Outside the checkout, because every checkout shares the database that refers to these files.
+const DATA_DIRECTORY = path.join(homedir(), '.cache', DATABASE_NAME);
 const SECRET_PATH = path.join(DATA_DIRECTORY, 'jwt-secret');
 
 export async function deleteDevData() {

@@ -89,13 +89,11 @@ async function startDevelopment() {
     console.log(`Preparing the database ${DATABASE_NAME}`);
     const wasSeeded = await seedDemoUniversity(config);
     if (isNewDirectory && !wasSeeded) {
-        console.warn(
-            `The files of ${DATABASE_NAME} are not in this checkout. Run \`npm run dev -- --reset\` to recreate both.`,
-        );
+        console.warn(`The files of ${DATABASE_NAME} are missing. Run \`npm run dev -- --reset\` to recreate both.`);
     }
     const server = await startServer({ config });
 
-    console.log('Building the app. The first build takes about a minute.');
+    console.log('Building the app. The first build takes a few minutes.');
     const bundler = startBundler(addresses);
     registerShutdown({ bundler, server, inbox });
     await prebuildWebBundle(addresses.appPort);
