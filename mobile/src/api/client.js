@@ -1,7 +1,7 @@
 import { runWithAccessToken } from './accessToken';
 import { sendRequest } from './http';
 
-function sendAuthorizedRequest(request) {
+export function sendAuthorizedRequest(request) {
     return runWithAccessToken(({ accessToken }) => sendRequest({ ...request, accessToken }));
 }
 

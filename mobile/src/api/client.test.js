@@ -1,10 +1,10 @@
-import { AxiosError } from 'axios';
 import * as z from 'zod';
 
 import { createDeferred } from '../../test/deferred';
 import { createErrorResponse, CREDENTIALS, stubApi, throwNetworkError } from '../../test/mockApi';
 import { apiClient } from './client';
 import { clearCredentials, getCredentials, saveCredentials } from './credentials';
+import { REQUEST_TIMEOUT_MS } from './http';
 import { useSessionStore } from './sessionStore';
 
 jest.mock('./connectivity');
@@ -30,6 +30,8 @@ beforeEach(async () => {
     useSessionStore.setState({ status: 'signedIn' });
     await saveCredentials(CREDENTIALS);
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('requests', () => {
     test('sends the access token', async () => {
@@ -73,9 +75,14 @@ describe('errors', () => {
         await expect(apiClient.get('/tasks')).rejects.toMatchObject({ status: 0, code: 'network' });
     });
 
-    test('reports a timeout', async () => {
-        stubApi(() => Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT)));
-        await expect(apiClient.get('/tasks')).rejects.toMatchObject({ status: 0, code: 'timeout' });
+    test('reports a timeout without relying on the platform to detect it', async () => {
+        jest.useFakeTimers();
+        stubApi(() => createDeferred().promise);
+        const failure = apiClient.get('/tasks').catch((error) => error);
+
+        await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+        expect(await failure).toMatchObject({ status: 0, code: 'timeout' });
     });
 
     test('rejects a body that does not match the schema', async () => {

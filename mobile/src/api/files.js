@@ -1,40 +1,10 @@
 import { openFile, shareFile } from '../utils/deviceFiles';
-import { createWatchdog } from '../utils/watchdog';
-import { runWithAccessToken } from './accessToken';
 import { ApiError } from './ApiError';
-import { reportRequestFailure } from './connectivity';
-import { REQUEST_TIMEOUT_MS, sendRequest } from './http';
+import { sendAuthorizedRequest } from './client';
 
-/** A transfer may take any time in total. It times out after REQUEST_TIMEOUT_MS without progress. */
-function transferFile({ signal, onProgress, ...request }) {
-    return runWithAccessToken(async ({ accessToken }) => {
-        const watchdog = createWatchdog(REQUEST_TIMEOUT_MS, signal);
-        const handleProgress = ({ progress = 0 }) => {
-            watchdog.reset();
-            onProgress?.(progress);
-        };
-        const progressOptions = request.data
-            ? { onUploadProgress: handleProgress }
-            : { onDownloadProgress: handleProgress };
-
-        try {
-            return await sendRequest({
-                ...request,
-                ...progressOptions,
-                accessToken,
-                timeout: 0,
-                signal: watchdog.signal,
-            });
-        } catch (error) {
-            if (error.code === 'cancelled' && !signal?.aborted) {
-                reportRequestFailure();
-                throw new ApiError({ code: 'timeout' });
-            }
-            throw error;
-        } finally {
-            watchdog.stop();
-        }
-    });
+/** Always passes `onProgress`, so that a transfer times out only when it makes no progress. */
+function transferFile({ onProgress = () => {}, ...request }) {
+    return sendAuthorizedRequest({ ...request, onProgress });
 }
 
 /** Posts `formData`. `options`: `schema`, `idempotencyKey`, `signal`, `onProgress(fraction)`. */

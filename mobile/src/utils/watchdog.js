@@ -3,6 +3,7 @@ export function createWatchdog(timeoutMs, parentSignal) {
     const controller = new AbortController();
     const abort = () => controller.abort();
     let timer = setTimeout(abort, timeoutMs);
+    let isStopped = false;
 
     parentSignal?.addEventListener('abort', abort);
     if (parentSignal?.aborted) {
@@ -13,9 +14,12 @@ export function createWatchdog(timeoutMs, parentSignal) {
         signal: controller.signal,
         reset() {
             clearTimeout(timer);
-            timer = setTimeout(abort, timeoutMs);
+            if (!isStopped) {
+                timer = setTimeout(abort, timeoutMs);
+            }
         },
         stop() {
+            isStopped = true;
             clearTimeout(timer);
             parentSignal?.removeEventListener('abort', abort);
         },
