@@ -32,7 +32,7 @@ async function isServerHealthy() {
 }
 
 /** Sets the online state from GET /health. Of overlapping checks, the last one started decides. */
-export async function checkConnectivity() {
+async function checkConnectivity() {
     const healthCheck = isServerHealthy();
     activeHealthCheck = healthCheck;
     const isHealthy = await healthCheck;
@@ -76,6 +76,10 @@ export function startConnectivityMonitor() {
 
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
         focusManager.setFocused(appState !== 'background');
+        // The system fails the requests of a suspended app, which leaves it offline although the network is up.
+        if (appState === 'active' && !onlineManager.isOnline()) {
+            checkConnectivity();
+        }
     });
 
     const timer = setInterval(() => {

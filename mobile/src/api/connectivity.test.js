@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { fetch } from 'expo/fetch';
 
+import { AppState } from 'react-native';
 import { createDeferred } from '../../test/deferred';
 import {
     markServerReachable,
@@ -61,6 +62,16 @@ test('stays online after a single failed request', async () => {
 test('returns online without a NetInfo event once the server answers', async () => {
     onlineManager.setOnline(false);
     await jest.advanceTimersByTimeAsync(OFFLINE_CHECK_INTERVAL_MS);
+    expect(onlineManager.isOnline()).toBe(true);
+});
+
+test('returns online as soon as the app is back in the foreground', async () => {
+    onlineManager.setOnline(false);
+    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+    handleAppStateChange('active');
+    await jest.advanceTimersByTimeAsync(0);
+
     expect(onlineManager.isOnline()).toBe(true);
 });
 
