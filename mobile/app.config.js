@@ -1,8 +1,18 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.countersign.mobile';
 const BRAND_COLOR = '#0E509E';
 const PAGE_COLOR = '#F8FAFC';
+
+/** The app is in English. By default Android mirrors its layout when the device's language is right-to-left. */
+function withLeftToRightLayout(config) {
+    return withAndroidManifest(config, (manifestConfig) => {
+        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+        application.$['android:supportsRtl'] = 'false';
+        return manifestConfig;
+    });
+}
 
 module.exports = {
     name: 'Countersign',
@@ -24,9 +34,12 @@ module.exports = {
         adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
         // The query cache holds task data, which must not reach a personal cloud backup.
         allowBackup: false,
+        // Expo's template requests this for the development overlay only.
+        blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND_COLOR },
     plugins: [
+        withLeftToRightLayout,
         'expo-font',
         ['expo-secure-store', { faceIDPermission: false }],
         ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: PAGE_COLOR }],
