@@ -36,7 +36,7 @@ export function fetchOpenTaskCounts(userId, { signal } = {}) {
     return apiClient.get(`/users/${userId}/open-task-counts`, { signal, schema: openTaskCountsSchema });
 }
 
-export async function inviteUser(input, { idempotencyKey }) {
+export async function inviteUser(input, idempotencyKey) {
     return cacheUser(await apiClient.post('/users', input, { idempotencyKey, schema: userResponseSchema }));
 }
 

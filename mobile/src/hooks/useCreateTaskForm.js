@@ -48,7 +48,7 @@ export function useCreateTaskForm({ sourceTask, onCreated }) {
     const now = useNow();
     const defaultValues = sourceTask ? getDuplicateValues(sourceTask, user, now) : NEW_TASK_VALUES;
     const form = useForm({ resolver, defaultValues });
-    const { idempotencyKey } = useIdempotencyKey();
+    const idempotencyKey = useIdempotencyKey();
     const [locks, setLocks] = useState(NO_LOCKS);
     const { people, addPeople } = useKnownPeople(sourceTask?.people);
     const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useIdempotentCreate } from '../../hooks/useIdempotentCreate';
 import { useCurrentUser } from '../../hooks/useSession';
 import { createZonedDate } from '../../utils/dateFormat';
 import { showSuccess, showToast } from '../../utils/feedback';
@@ -30,7 +30,7 @@ function getDefaultTimes(date, { today, timeZone }) {
 
 function NewEventForm({ navigation, requestedDate }) {
     const dateFormat = useDateFormat();
-    const { idempotencyKey } = useIdempotencyKey();
+    const saveNewEvent = useIdempotentCreate(createEvent, editEvent);
     const date = dateSchema.safeParse(requestedDate).data ?? dateFormat.today;
 
     function showCreatedEvent(event) {
@@ -46,7 +46,7 @@ function NewEventForm({ navigation, requestedDate }) {
         <EventForm
             header={<Header variant="close" title="New event" />}
             defaultValues={{ title: '', location: '', important: false, ...getDefaultTimes(date, dateFormat) }}
-            saveEvent={({ values }) => createEvent(values, idempotencyKey)}
+            saveEvent={({ values }) => saveNewEvent(values)}
             onSaved={showCreatedEvent}
         />
     );

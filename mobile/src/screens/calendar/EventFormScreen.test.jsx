@@ -1,12 +1,14 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildEvent } from '../../../test/calendar';
-import { createErrorResponse } from '../../../test/mockApi';
+import { createErrorResponse, throwNetworkError } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
 import { adminUser, managerUser } from '../../../test/users';
 import { EventFormScreen } from './EventFormScreen';
 
-async function renderNewEvent(handleCreation) {
-    const api = { 'POST /events': handleCreation };
+jest.mock('../../api/connectivity');
+
+async function renderNewEvent(handleCreation, handleEdit) {
+    const api = { 'POST /events': handleCreation, 'PATCH /events/event-1': handleEdit };
     await renderScreen(EventFormScreen, { api, user: adminUser, params: { date: '2140-02-05' } });
     fireEvent.changeText(screen.getByLabelText('Title'), 'Open day');
 }
@@ -47,7 +49,9 @@ test('shows the error of a blank title without sending it', async () => {
 });
 
 test('retries a failed save with the same input and idempotency key', async () => {
-    const handleCreation = jest.fn(() => buildEvent()).mockReturnValueOnce(createErrorResponse(429, 'Try again.'));
+    const handleCreation = jest
+        .fn(({ body }) => buildEvent(body))
+        .mockReturnValueOnce(createErrorResponse(429, 'Try again.'));
     await renderNewEvent(handleCreation);
     await pressSave();
     await screen.findByText('Try again.');
@@ -58,6 +62,21 @@ test('retries a failed save with the same input and idempotency key', async () =
     const [[firstRequest], [retryRequest]] = handleCreation.mock.calls;
     expect(firstRequest.headers['Idempotency-Key']).toEqual(expect.any(String));
     expect(retryRequest).toEqual(firstRequest);
+});
+
+test('saves what was typed after an attempt whose response was lost', async () => {
+    const handleCreation = jest.fn().mockImplementationOnce(throwNetworkError);
+    const handleEdit = jest.fn(() => buildEvent());
+    await renderNewEvent(handleCreation, handleEdit);
+    await pressSave();
+    await screen.findByText(/Can't reach the server/);
+    handleCreation.mockReturnValue(buildEvent(handleCreation.mock.lastCall[0].body));
+    fireEvent.changeText(screen.getByLabelText('Location'), 'Room 12');
+
+    await pressSave();
+
+    await waitUntilClosed();
+    expect(handleEdit.mock.lastCall[0].body).toEqual({ location: 'Room 12' });
 });
 
 test('asks before discarding what was typed', async () => {

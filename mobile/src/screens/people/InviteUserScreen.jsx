@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { inviteUser } from '../../api/users';
+import { inviteUser, updateUser } from '../../api/users';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormError } from '../../components/FormError';
@@ -16,7 +16,7 @@ import { IdentityFields, PositionFields } from '../../components/people/UserFiel
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionCard } from '../../components/SectionCard';
 import { spacing } from '../../constants/theme';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useIdempotentCreate } from '../../hooks/useIdempotentCreate';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showSuccess } from '../../utils/feedback';
@@ -26,7 +26,7 @@ const EMAIL_HINT = `The invitation is valid for ${ACCOUNT_LIMITS.invitationLifet
 
 export function InviteUserScreen({ navigation, route }) {
     const isOnline = useIsOnline();
-    const { idempotencyKey } = useIdempotencyKey();
+    const saveInvitation = useIdempotentCreate(inviteUser, updateUser);
     const [isDepartmentDialogOpen, setIsDepartmentDialogOpen] = useState(false);
     const form = useForm({
         resolver: zodResolver(inviteUserSchema),
@@ -36,7 +36,7 @@ export function InviteUserScreen({ navigation, route }) {
     const disableGuard = useUnsavedChangesGuard(isDirty);
 
     const submitForm = createSubmitHandler(form, async (values) => {
-        const user = await inviteUser(values, { idempotencyKey });
+        const user = await saveInvitation(values);
         showSuccess('Invited', `An email is on its way to ${user.fullName}.`);
         disableGuard();
         navigation.goBack();
