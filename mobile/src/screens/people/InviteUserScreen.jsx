@@ -39,7 +39,10 @@ export function InviteUserScreen({ navigation, route }) {
         const user = await saveInvitation(values);
         showSuccess('Invited', `An email is on its way to ${user.fullName}.`);
         disableGuard();
-        navigation.goBack();
+        // The user may have left the form while the request was in flight.
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
     });
 
     const footer = (

@@ -13,7 +13,7 @@ import { OfflineHint } from '../../components/taskDetail/OfflineHint';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showSuccess } from '../../utils/feedback';
-import { applyServerErrors } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formErrors';
 
 export function ChangePasswordScreen({ navigation }) {
     const isOnline = useIsOnline();
@@ -24,14 +24,13 @@ export function ChangePasswordScreen({ navigation }) {
     const { control, formState } = form;
     const disableGuard = useUnsavedChangesGuard(formState.isDirty);
 
-    const submitForm = form.handleSubmit(async (values) => {
-        try {
-            await changePassword(values);
-            showSuccess('Password changed');
-            disableGuard();
+    const submitForm = createSubmitHandler(form, async (values) => {
+        await changePassword(values);
+        showSuccess('Password changed');
+        disableGuard();
+        // The user may have left the form while the request was in flight.
+        if (navigation.isFocused()) {
             navigation.goBack();
-        } catch (error) {
-            applyServerErrors(form, error);
         }
     });
 

@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../test/deferred';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
+import { navigationRef } from '../../navigation/navigationRef';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 
 function submitPasswords(currentPassword, newPassword) {
@@ -35,4 +37,19 @@ test('keeps the new password when the current one is wrong', async () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Wrong password.');
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('a new password');
+});
+
+test('a late response does not close the screen that has been opened since', async () => {
+    const response = createDeferred();
+    const { requests } = await renderScreen(ChangePasswordScreen, {
+        api: { 'POST /me/password': () => response.promise },
+    });
+    submitPasswords('old password', 'a new password');
+    await waitFor(() => expect(requests).toHaveLength(1));
+    act(() => navigationRef.navigate('Notifications'));
+
+    await act(async () => response.resolve(''));
+
+    await screen.findByText('Password changed');
+    expect(getCurrentRoute().name).toBe('Notifications');
 });
