@@ -18,6 +18,11 @@ export function applyServerErrors(form, error) {
 
 /** Returns a handler that validates `form`, awaits `submit(values)`, and shows a rejection on the form. */
 export function createSubmitHandler(form, submit) {
+    // The submit button is disabled during a request, but the keyboard's return key is not.
+    if (form.formState.isSubmitting) {
+        return () => {};
+    }
+
     return form.handleSubmit(async (values) => {
         try {
             await submit(values);

@@ -8,7 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { applyServerErrors } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formErrors';
 import { Button } from '../Button';
 import { DateTimeField } from '../DateTimeField';
 import { FormError } from '../FormError';
@@ -44,15 +44,11 @@ export function EventForm({ header, defaultValues, saveEvent, onSaved }) {
 
     async function submitEvent(values) {
         const changes = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
-        try {
-            const event = await saveEvent({ values, changes });
-            disableGuard();
-            // The user may have closed the form while the request was in flight.
-            if (navigation.isFocused()) {
-                onSaved(event);
-            }
-        } catch (error) {
-            applyServerErrors(form, error);
+        const event = await saveEvent({ values, changes });
+        disableGuard();
+        // The user may have closed the form while the request was in flight.
+        if (navigation.isFocused()) {
+            onSaved(event);
         }
     }
 
@@ -64,7 +60,7 @@ export function EventForm({ header, defaultValues, saveEvent, onSaved }) {
                 label="Save event"
                 loading={isSubmitting}
                 disabled={!isOnline}
-                onPress={form.handleSubmit(submitEvent)}
+                onPress={createSubmitHandler(form, submitEvent)}
             />
         </>
     );

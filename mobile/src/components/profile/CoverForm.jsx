@@ -9,7 +9,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showSuccess } from '../../utils/feedback';
-import { applyServerErrors } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formErrors';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { DateField } from '../DateField';
@@ -57,13 +57,9 @@ export function CoverForm({ header, cover, onClose }) {
     }
 
     async function submitCover(values) {
-        try {
-            await saveCover(values);
-            showSuccess('Cover saved');
-            onClose();
-        } catch (error) {
-            applyServerErrors(form, error);
-        }
+        await saveCover(values);
+        showSuccess('Cover saved');
+        onClose();
     }
 
     const footer = (
@@ -75,7 +71,7 @@ export function CoverForm({ header, cover, onClose }) {
                     label="Save cover"
                     loading={formState.isSubmitting}
                     disabled={!isOnline}
-                    onPress={form.handleSubmit(submitCover)}
+                    onPress={createSubmitHandler(form, submitCover)}
                 />
             </ButtonRow>
         </>

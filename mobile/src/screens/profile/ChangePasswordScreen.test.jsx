@@ -53,3 +53,18 @@ test('a late response does not close the screen that has been opened since', asy
     await screen.findByText('Password changed');
     expect(getCurrentRoute().name).toBe('Notifications');
 });
+
+test('the return key sends nothing while a request is in flight', async () => {
+    const response = createDeferred();
+    const { requests } = await renderScreen(ChangePasswordScreen, {
+        api: { 'POST /me/password': () => response.promise },
+    });
+    submitPasswords('old password', 'a new password');
+    await waitFor(() => expect(requests).toHaveLength(1));
+
+    fireEvent(screen.getByLabelText('New password'), 'submitEditing');
+    await act(async () => response.resolve(''));
+
+    await screen.findByText('Password changed');
+    expect(requests).toHaveLength(1);
+});
