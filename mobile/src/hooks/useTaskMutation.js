@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 
 import { isAccessError } from '../api/ApiError';
 import { invalidateAffectedQueries } from '../api/invalidation';
 import { showToast } from '../utils/feedback';
 import { applyServerErrors } from '../utils/formErrors';
+import { useIsMountedRef } from './useIsMountedRef';
 
 /** True if sending the same request again may succeed. */
 export function isRetryableError(error) {
@@ -18,17 +18,6 @@ export function isRetryableError(error) {
 /** True if the request was based on a state of the task that is no longer current. */
 export function isStaleTaskError(error) {
     return error?.status === 409 || isAccessError(error);
-}
-
-function useIsMountedRef() {
-    const isMountedRef = useRef(false);
-    useEffect(() => {
-        isMountedRef.current = true;
-        return () => {
-            isMountedRef.current = false;
-        };
-    }, []);
-    return isMountedRef;
 }
 
 /**

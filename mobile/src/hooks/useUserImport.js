@@ -3,7 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { importUsers, previewImport } from '../api/users';
+import { showToast } from '../utils/feedback';
 import { pickDocuments } from '../utils/filePicker';
+import { useIsMountedRef } from './useIsMountedRef';
 
 const BROWSER_FILE_FILTER = ['.csv', '.tsv', '.txt'];
 
@@ -11,6 +13,7 @@ const BROWSER_FILE_FILTER = ['.csv', '.tsv', '.txt'];
 export function useUserImport() {
     const [preview, setPreview] = useState(null);
     const [errorMessage, setErrorMessage] = useState(null);
+    const isMountedRef = useIsMountedRef();
     const errorCallbacks = {
         onMutate: () => setErrorMessage(null),
         onError: (error) => setErrorMessage(error.message),
@@ -21,7 +24,15 @@ export function useUserImport() {
         onSuccess: (plan, importInput) => setPreview({ ...importInput, plan }),
         ...errorCallbacks,
     });
-    const importMutation = useMutation({ mutationFn: importUsers, ...errorCallbacks });
+    const importMutation = useMutation({ mutationFn: importUsers, ...errorCallbacks, onError: showImportError });
+
+    function showImportError(error) {
+        if (isMountedRef.current) {
+            setErrorMessage(error.message);
+        } else {
+            showToast(`The import did not finish. ${error.message}`);
+        }
+    }
 
     function checkFile(file) {
         setPreview(null);

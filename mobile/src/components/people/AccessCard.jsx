@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { fetchOpenTaskCounts, updateUser } from '../../api/users';
 import { colors } from '../../constants/theme';
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
 import { confirmAction, showToast } from '../../utils/feedback';
@@ -33,8 +34,14 @@ async function reactivateUser(user) {
 export function AccessCard({ user, style }) {
     const isOnline = useIsOnline();
     const isOwnAccount = useCurrentUser().id === user.id;
+    const isMountedRef = useIsMountedRef();
     const mutation = useMutation({
         mutationFn: () => (user.active ? deactivateUser(user, isOwnAccount) : reactivateUser(user)),
+        onError(error) {
+            if (!isMountedRef.current) {
+                showToast(`Nothing was changed for ${user.fullName}. ${error.message}`);
+            }
+        },
     });
     const buttonProps = user.active
         ? { variant: 'danger', icon: 'user-x', label: 'Deactivate' }

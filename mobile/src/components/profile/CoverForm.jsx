@@ -64,6 +64,7 @@ export function CoverForm({ header, cover, onClose }) {
 
     const footer = (
         <>
+            <FormError control={control} />
             <OfflineHint action="save your cover" />
             <ButtonRow>
                 {cover && <Button variant="secondary" label="Cancel" onPress={onClose} />}
@@ -79,7 +80,6 @@ export function CoverForm({ header, cover, onClose }) {
 
     return (
         <ScrollScreen header={header} footer={footer}>
-            <FormError control={control} />
             <SectionCard icon="umbrella" title="Who and when">
                 <DeputyField deputyName={deputyName} error={deputy.fieldState.error?.message} onSelect={selectDeputy} />
                 <Row wrap gap="md" align="flex-start">

@@ -36,6 +36,7 @@ export function ChangePasswordScreen({ navigation }) {
 
     const footer = (
         <>
+            <FormError control={control} />
             <OfflineHint action="change your password" />
             <Button label="Save password" loading={formState.isSubmitting} disabled={!isOnline} onPress={submitForm} />
         </>
@@ -43,7 +44,6 @@ export function ChangePasswordScreen({ navigation }) {
 
     return (
         <ScrollScreen header={<Header title="Change password" />} footer={footer}>
-            <FormError control={control} />
             <SectionCard icon="lock" title="Your password">
                 <FormTextField
                     password
