@@ -25,7 +25,8 @@ export function fetchUserPage(params, { cursor, signal }) {
 }
 
 export function fetchUser(userId, { signal }) {
-    return apiClient.get(`/users/${userId}`, { signal, schema: userResponseSchema });
+    // userId can come from a link.
+    return apiClient.get(`/users/${encodeURIComponent(userId)}`, { signal, schema: userResponseSchema });
 }
 
 export function fetchUserCounts({ signal }) {
