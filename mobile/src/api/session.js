@@ -1,4 +1,5 @@
 import { deleteDownloadedFiles } from '../utils/deviceFiles';
+import { hideToast } from '../utils/feedback';
 import { createRandomId } from '../utils/randomId';
 import { exchangeCode, exchangePassword, revokeRefreshToken } from './auth';
 import { clearCache, startCachePersistence } from './cachePersistence';
@@ -105,6 +106,8 @@ export async function setPassword({ email, code, password }) {
 export async function signOut() {
     const credentials = getCredentials();
     clearTicks();
+    // A toast can name one of the user's tasks, or offer to retry their write.
+    hideToast();
     await clearCredentials();
     if (credentials) {
         // If the server is unreachable, the discarded refresh token expires on its own.
