@@ -22,9 +22,18 @@ const PERIOD_FUNCTIONS = {
 };
 
 /** The first instant of `date` in `timeZone`. */
-export function parseDate(date, timeZone = 'UTC') {
+export function parseDate(date, timeZone) {
     const [year, month, day] = date.split('-').map(Number);
     return new TZDate(year, month - 1, day, timeZone);
+}
+
+/**
+ * Local noon on `date`, for arithmetic on whole days, whose result is the same in every zone. A TZDate would make
+ * several offset lookups for each operation, which are slow through the Intl polyfill on phones.
+ */
+export function parseCalendarDate(date) {
+    const [year, month, day] = date.split('-').map(Number);
+    return new Date(year, month - 1, day, 12);
 }
 
 export function formatTimestamp(timestamp, timeZone, pattern = 'EEE d MMM, HH:mm') {
@@ -37,13 +46,13 @@ export function getZonedDate(timestamp, timeZone) {
 
 /** Moves `date` by `count` periods. `period` is 'day', 'week' or 'month'. */
 export function shiftDate(date, period, count) {
-    return format(PERIOD_FUNCTIONS[period].add(parseDate(date), count), DATE_FORMAT);
+    return format(PERIOD_FUNCTIONS[period].add(parseCalendarDate(date), count), DATE_FORMAT);
 }
 
 /** The inclusive `{ from, to }` of the day, Monday-to-Sunday week or calendar month that contains `date`. */
 export function getPeriodRange(period, date) {
     const { getStart, getEnd } = PERIOD_FUNCTIONS[period];
-    const day = parseDate(date);
+    const day = parseCalendarDate(date);
     return { from: format(getStart(day), DATE_FORMAT), to: format(getEnd(day), DATE_FORMAT) };
 }
 
@@ -57,7 +66,7 @@ export function getRangeBounds({ from, to }, timeZone) {
 }
 
 export function countDays({ from, to }) {
-    return differenceInCalendarDays(parseDate(to), parseDate(from)) + 1;
+    return differenceInCalendarDays(parseCalendarDate(to), parseCalendarDate(from)) + 1;
 }
 
 /** An object schema with inclusive `from` and `to` dates at most `maxDayCount` days long, plus `extraShape`. */
