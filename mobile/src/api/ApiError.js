@@ -50,3 +50,12 @@ export function isDeactivationError(error) {
 export function isAccessError(error) {
     return error?.status === 403 || error?.status === 404;
 }
+
+/** True if sending the same request again may succeed. */
+export function isRetryableError(error) {
+    // After the session has ended, a retry would be sent as the next user.
+    if (!error || error.code === 'session_ended') {
+        return false;
+    }
+    return !error.status || error.status === 429 || error.status >= 500;
+}

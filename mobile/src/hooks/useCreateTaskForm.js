@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { isRetryableError } from '../api/ApiError';
 import { createTask, createTaskPerAssignee, editTask } from '../api/tasks';
 import { getRetryLocks, NO_LOCKS } from '../utils/taskFormLocks';
 import {
@@ -17,7 +18,6 @@ import { useIdempotencyKey } from './useIdempotencyKey';
 import { useKnownPeople } from './useKnownPeople';
 import { useNow } from './useNow';
 import { useCurrentUser } from './useSession';
-import { isRetryableError } from './useTaskMutation';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 const resolver = zodResolver(createTaskSchema.extend({ isPerAssignee: z.boolean() }));

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { isRetryableError } from '../api/ApiError';
 import { openAttachment } from '../api/attachments';
 import { showToast } from '../utils/feedback';
-import { isRetryableError } from './useTaskMutation';
 
 /** Downloads `attachment` and hands it to the device's viewer. */
 export function useOpenAttachment(attachment) {

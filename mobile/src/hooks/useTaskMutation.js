@@ -1,19 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { isAccessError } from '../api/ApiError';
+import { isAccessError, isRetryableError } from '../api/ApiError';
 import { invalidateAffectedQueries } from '../api/invalidation';
 import { showToast } from '../utils/feedback';
 import { applyServerErrors } from '../utils/formErrors';
 import { useIsMountedRef } from './useIsMountedRef';
-
-/** True if sending the same request again may succeed. */
-export function isRetryableError(error) {
-    // After the session has ended, a retry would be sent as the next user.
-    if (!error || error.code === 'session_ended') {
-        return false;
-    }
-    return !error.status || error.status === 429 || error.status >= 500;
-}
 
 /** True if the request was based on a state of the task that is no longer current. */
 export function isStaleTaskError(error) {

@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { confirmAction, showToast } from '../../utils/feedback';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { OfflineHint } from '../taskDetail/OfflineHint';
+import { OfflineHint } from '../OfflineHint';
 
 export function EventActions({ event }) {
     const navigation = useNavigation();

@@ -14,11 +14,11 @@ import { DateTimeField } from '../DateTimeField';
 import { FormError } from '../FormError';
 import { FormField } from '../FormField';
 import { FormTextField } from '../FormTextField';
+import { OfflineHint } from '../OfflineHint';
 import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
 import { SectionCard } from '../SectionCard';
 import { SwitchRow } from '../SwitchRow';
-import { OfflineHint } from '../taskDetail/OfflineHint';
 
 /**
  * `saveEvent({ values, changes })` resolves to the saved event, which `onSaved` then receives.

@@ -15,10 +15,10 @@ import { ButtonRow } from '../ButtonRow';
 import { DateField } from '../DateField';
 import { FormError } from '../FormError';
 import { FormField } from '../FormField';
+import { OfflineHint } from '../OfflineHint';
 import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
 import { SectionCard } from '../SectionCard';
-import { OfflineHint } from '../taskDetail/OfflineHint';
 import { CoverRulesCard } from './CoverRulesCard';
 import { DeputyField } from './DeputyField';
 

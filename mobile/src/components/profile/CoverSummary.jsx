@@ -13,9 +13,9 @@ import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
+import { OfflineHint } from '../OfflineHint';
 import { Row } from '../Row';
 import { ScrollScreen } from '../ScrollScreen';
-import { OfflineHint } from '../taskDetail/OfflineHint';
 import { Text } from '../Text';
 import { CoverRulesCard } from './CoverRulesCard';
 

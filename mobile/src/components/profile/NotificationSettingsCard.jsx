@@ -8,9 +8,9 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
 import { Divider } from '../Divider';
+import { OfflineHint } from '../OfflineHint';
 import { SectionCard } from '../SectionCard';
 import { SwitchRow } from '../SwitchRow';
-import { OfflineHint } from '../taskDetail/OfflineHint';
 
 const LEAD_TIME_OPTIONS = REMINDER_LEAD_HOURS.map((hours) => ({ value: hours, label: formatCount(hours, 'hour') }));
 

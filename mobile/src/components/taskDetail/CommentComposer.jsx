@@ -8,10 +8,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTaskMutation } from '../../hooks/useTaskMutation';
 import { confirmAction } from '../../utils/feedback';
 import { IconButton } from '../IconButton';
+import { OfflineHint } from '../OfflineHint';
+import { RetryBanner } from '../RetryBanner';
 import { Row } from '../Row';
 import { TextField } from '../TextField';
-import { OfflineHint } from './OfflineHint';
-import { RetryBanner } from './RetryBanner';
 
 const DISCARD_CONFIRMATION = {
     title: 'Discard your comment?',

@@ -13,8 +13,8 @@ import { ButtonRow } from '../ButtonRow';
 import { Dialog } from '../Dialog';
 import { FormError } from '../FormError';
 import { FormTextField } from '../FormTextField';
-import { OfflineHint } from './OfflineHint';
-import { RetryBanner } from './RetryBanner';
+import { OfflineHint } from '../OfflineHint';
+import { RetryBanner } from '../RetryBanner';
 
 const APPEARANCES = {
     rejected: {

@@ -10,11 +10,11 @@ import { getPersonName } from '../../utils/chainFormat';
 import { showToast } from '../../utils/feedback';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { OfflineHint } from '../OfflineHint';
+import { RetryBanner } from '../RetryBanner';
 import { SectionCard } from '../SectionCard';
 import { Text } from '../Text';
-import { OfflineHint } from './OfflineHint';
 import { Quote } from './Quote';
-import { RetryBanner } from './RetryBanner';
 
 function ExtensionDecision({ task }) {
     const isOnline = useIsOnline();

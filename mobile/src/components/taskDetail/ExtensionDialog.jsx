@@ -18,8 +18,8 @@ import { Dialog } from '../Dialog';
 import { FormError } from '../FormError';
 import { FormField } from '../FormField';
 import { FormTextField } from '../FormTextField';
-import { OfflineHint } from './OfflineHint';
-import { RetryBanner } from './RetryBanner';
+import { OfflineHint } from '../OfflineHint';
+import { RetryBanner } from '../RetryBanner';
 
 const SUGGESTED_EXTRA_DAYS = 7;
 

@@ -4,10 +4,10 @@ import { isNewSinceLastRound, isOpen } from '@countersign/domain/tasks/state.js'
 
 import { useCurrentUser } from '../../hooks/useSession';
 import { useUploads } from '../../hooks/useUploads';
+import { OfflineHint } from '../OfflineHint';
 import { SectionCard } from '../SectionCard';
 import { Text } from '../Text';
 import { AttachmentRow } from './AttachmentRow';
-import { OfflineHint } from './OfflineHint';
 import { UploadButton } from './UploadButton';
 import { UploadRow } from './UploadRow';
 

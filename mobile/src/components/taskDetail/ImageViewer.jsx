@@ -3,19 +3,19 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { isRetryableError } from '../../api/ApiError';
 import { getThumbnailUrl } from '../../api/attachments';
 import { colors, spacing } from '../../constants/theme';
 import { useImageSource } from '../../hooks/useImageSource';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useModalLayer } from '../../hooks/useModalLayer';
 import { useOpenAttachment } from '../../hooks/useOpenAttachment';
-import { isRetryableError } from '../../hooks/useTaskMutation';
 import { useAnimatedComponents } from '../animated/useAnimatedComponents';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { OfflineHint } from '../OfflineHint';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { OfflineHint } from './OfflineHint';
 
 function ViewerContent({ attachment }) {
     const isOnline = useIsOnline();

@@ -5,9 +5,9 @@ import { startTask } from '../../api/taskActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTaskMutation } from '../../hooks/useTaskMutation';
 import { Button } from '../Button';
+import { OfflineHint } from '../OfflineHint';
+import { RetryBanner } from '../RetryBanner';
 import { DecisionButtons } from './DecisionButtons';
-import { OfflineHint } from './OfflineHint';
-import { RetryBanner } from './RetryBanner';
 import { SubmitAction } from './SubmitAction';
 
 function StartAction({ task }) {

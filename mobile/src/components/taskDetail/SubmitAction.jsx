@@ -10,9 +10,9 @@ import { confirmAction, showSuccess, showToast } from '../../utils/feedback';
 import { formatCount } from '../../utils/format';
 import { triggerHaptic } from '../../utils/haptics';
 import { Button } from '../Button';
+import { OfflineHint } from '../OfflineHint';
+import { RetryBanner } from '../RetryBanner';
 import { Text } from '../Text';
-import { OfflineHint } from './OfflineHint';
-import { RetryBanner } from './RetryBanner';
 
 const UPLOAD_REFUSAL = { message: 'Wait for the upload to finish before you submit.' };
 

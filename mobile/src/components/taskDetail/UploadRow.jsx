@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { isRetryableError } from '../../api/ApiError';
 import { removeUpload, retryUpload } from '../../api/uploadQueue';
 import { colors, spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { isRetryableError } from '../../hooks/useTaskMutation';
 import { formatFileSize } from '../../utils/format';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';

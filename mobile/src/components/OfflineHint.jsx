@@ -1,5 +1,5 @@
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { Text } from '../Text';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { Text } from './Text';
 
 /** While offline, says why the adjacent button is disabled. `action` completes "Connect to …". */
 export function OfflineHint({ action, color }) {

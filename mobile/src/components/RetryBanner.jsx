@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { isRetryableError } from '../../hooks/useTaskMutation';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
+import { isRetryableError } from '../api/ApiError';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { Banner } from './Banner';
+import { Button } from './Button';
 
 /** Shows a retryable error of `mutation`. Unless `onRetry` is given, Retry repeats the failed request. */
 export function RetryBanner({ mutation, onRetry = () => mutation.mutate(mutation.variables) }) {
