@@ -1,4 +1,4 @@
-import { countDays, getPeriodRange, getRangeBounds, shiftDate } from '../periods.js';
+import { countDays, getDayStart, getPeriodRange, shiftDate } from '../periods.js';
 
 /** The inclusive `{ from, to }` of the Monday-to-Sunday weeks that cover the month of `date`. */
 export function getMonthGridRange(date) {
@@ -40,9 +40,11 @@ function compareEntries(first, second) {
 
 /** Returns `{ date, entries }` for each date of `range`. An event has an entry on every day that it overlaps. */
 export function buildCalendarDays({ tasks, events }, range, timeZone) {
-    return Array.from({ length: countDays(range) }, (_, index) => {
-        const date = shiftDate(range.from, 'day', index);
-        const day = { date, ...getRangeBounds({ from: date, to: date }, timeZone) };
+    // A day ends where the next starts, so the list runs one date past the range.
+    const dates = Array.from({ length: countDays(range) + 1 }, (_, index) => shiftDate(range.from, 'day', index));
+    const dayStarts = dates.map((date) => getDayStart(date, timeZone));
+    return dates.slice(0, -1).map((date, index) => {
+        const day = { date, startsAt: dayStarts[index], endsAt: dayStarts[index + 1] };
         const entries = [...listEventEntries(events, day), ...listTaskEntries(tasks, day)];
         return { date, entries: entries.sort(compareEntries) };
     });
