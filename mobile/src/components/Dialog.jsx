@@ -1,29 +1,32 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
-import { colors, layout, radii, spacing } from '../constants/theme';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radii, shadows, spacing } from '../constants/theme';
 import { useModalLayer } from '../hooks/useModalLayer';
 import { FormScrollView } from './FormScrollView';
 import { ModalContent } from './ModalContent';
 import { Text } from './Text';
 
+// Paper's Dialog is not used: on iOS its Surface applies maxWidth and maxHeight to an inner view, so the dialog
+// neither narrows on a tablet nor shrinks above the keyboard.
 function OpenDialog({ title, message, footer, onClose, children }) {
+    const insets = useSafeAreaInsets();
     useModalLayer(onClose);
     return (
         <Portal>
-            <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-                <View style={styles.layer}>
-                    <PaperDialog visible onDismiss={onClose} style={styles.dialog}>
-                        <ModalContent title={title} onClose={onClose} style={styles.body}>
-                            <FormScrollView contentContainerStyle={styles.content}>
-                                <Text variant="subtitle" role="heading" aria-level={2}>
-                                    {title}
-                                </Text>
-                                {Boolean(message) && <Text color={colors.textSecondary}>{message}</Text>}
-                                {children}
-                            </FormScrollView>
-                            {footer && <View style={styles.footer}>{footer}</View>}
-                        </ModalContent>
-                    </PaperDialog>
+            <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
+            <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.layer}>
+                <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+                    <ModalContent title={title} onClose={onClose} style={styles.dialog}>
+                        <FormScrollView contentContainerStyle={styles.content}>
+                            <Text variant="subtitle" role="heading" aria-level={2}>
+                                {title}
+                            </Text>
+                            {Boolean(message) && <Text color={colors.textSecondary}>{message}</Text>}
+                            {children}
+                        </FormScrollView>
+                        {footer && <View style={styles.footer}>{footer}</View>}
+                    </ModalContent>
                 </View>
             </KeyboardAvoidingView>
         </Portal>
@@ -36,18 +39,18 @@ export function Dialog({ visible, ...dialogProps }) {
 }
 
 const styles = StyleSheet.create({
-    layer: { flex: 1 },
+    backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+    layer: { flex: 1, pointerEvents: 'box-none' },
+    frame: { flex: 1, justifyContent: 'center', paddingVertical: spacing.md, pointerEvents: 'box-none' },
     dialog: {
+        ...shadows.floating,
         width: '92%',
         maxWidth: layout.dialogWidth,
-        maxHeight: '92%',
+        flexShrink: 1,
         alignSelf: 'center',
-        marginHorizontal: 0,
-        marginVertical: 0,
         borderRadius: radii.header,
         backgroundColor: colors.surface,
     },
-    body: { flexShrink: 1, marginTop: 0 },
     content: { gap: spacing.md, padding: spacing.xl },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });
