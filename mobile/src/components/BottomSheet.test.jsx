@@ -59,3 +59,10 @@ test('the system back action closes only the topmost modal', async () => {
     expect(screen.queryByText('Reset all?')).toBeNull();
     expect(screen.getByText('Filters')).toBeOnTheScreen();
 });
+
+test('a dialog hides the sheet below it from screen readers', async () => {
+    await pressButton('Reset');
+
+    expect(screen.getByRole('button', { name: 'Yes' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Reset' })).toBeNull();
+});

@@ -11,13 +11,13 @@ import { Text } from './Text';
 // neither narrows on a tablet nor shrinks above the keyboard.
 function OpenDialog({ title, message, footer, onClose, children }) {
     const insets = useSafeAreaInsets();
-    useModalLayer(onClose);
+    const { isCovered } = useModalLayer(onClose);
     return (
         <Portal>
             <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
             <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.layer}>
                 <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-                    <ModalContent title={title} onClose={onClose} style={styles.dialog}>
+                    <ModalContent title={title} isCovered={isCovered} onClose={onClose} style={styles.dialog}>
                         <FormScrollView contentContainerStyle={styles.content}>
                             <Text variant="subtitle" role="heading" aria-level={2}>
                                 {title}

@@ -37,10 +37,14 @@ function useFocusRestoration() {
     }, [opener]);
 }
 
-/** Registers a mounted dialog or sheet. While it is topmost, Android's back button and Escape call `onClose`. */
+/**
+ * Registers a mounted dialog or sheet. While it is topmost, Android's back button and Escape call `onClose`.
+ * `isCovered` is true while another one is open above it.
+ */
 export function useModalLayer(onClose) {
     const modalId = useId();
     const isTopmost = useModalStore((state) => state.modalIds.at(-1) === modalId);
+    const isCovered = useModalStore((state) => state.modalIds.slice(0, -1).includes(modalId));
 
     // A layout effect, so that the dismissal precedes the autoFocus of a field in the modal.
     useLayoutEffect(() => {
@@ -52,4 +56,6 @@ export function useModalLayer(onClose) {
     useHardwareBack(isTopmost, onClose);
     useEscapeKey(isTopmost, onClose);
     useFocusRestoration();
+
+    return { isCovered };
 }

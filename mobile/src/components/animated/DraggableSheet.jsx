@@ -36,11 +36,12 @@ function SheetBackdrop({ animatedIndex, style }) {
 export function DraggableSheet({ title, tall = false, footer, onClose, children }) {
     const insets = useSafeAreaInsets();
     const { width } = useWindowDimensions();
-    useModalLayer(onClose);
+    const { isCovered } = useModalLayer(onClose);
 
     const content = (
         <ModalContent
             title={title}
+            isCovered={isCovered}
             onClose={onClose}
             style={[styles.content, tall && styles.tallContent, { paddingBottom: insets.bottom + spacing.lg }]}
         >

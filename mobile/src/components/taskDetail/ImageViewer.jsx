@@ -13,6 +13,7 @@ import { useOpenAttachment } from '../../hooks/useOpenAttachment';
 import { useAnimatedComponents } from '../animated/useAnimatedComponents';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { ModalContent } from '../ModalContent';
 import { OfflineHint } from '../OfflineHint';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -53,13 +54,7 @@ export function ImageViewer({ attachment, onClose }) {
     return (
         <Portal>
             <StatusBar style="light" />
-            <View
-                role="dialog"
-                aria-modal
-                aria-label={attachment.fileName}
-                onAccessibilityEscape={onClose}
-                style={styles.viewer}
-            >
+            <ModalContent title={attachment.fileName} onClose={onClose} style={styles.viewer}>
                 <SafeAreaView style={styles.viewer}>
                     <Row gap="md" style={styles.toolbar}>
                         <IconButton variant="header" icon="x" label="Close" onPress={onClose} />
@@ -84,7 +79,7 @@ export function ImageViewer({ attachment, onClose }) {
                     </Row>
                     <ViewerContent attachment={attachment} />
                 </SafeAreaView>
-            </View>
+            </ModalContent>
         </Portal>
     );
 }
