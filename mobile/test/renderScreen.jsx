@@ -34,9 +34,9 @@ afterEach(() => {
     useFeedbackStore.setState(useFeedbackStore.getInitialState());
 });
 
-/** Changes the window's width, as rotating the device does. */
-export function setWindowWidth(width) {
-    const dimensions = { width, height: 844, scale: 2, fontScale: 1 };
+/** Changes the window's size, as rotating the device does. */
+export function setWindowSize(width, height = 844) {
+    const dimensions = { width, height, scale: 2, fontScale: 1 };
     act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
 }
 
@@ -56,7 +56,7 @@ export async function renderWithProviders(element, options = {}) {
     const requests = mockApi({ ...DEFAULT_RESPONSES, ...api });
     const credentials = { sessionId: 'session', accessToken: 'access-token', refreshToken: 'refresh-token' };
     useSessionStore.setState({ status, user, credentials });
-    setWindowWidth(width);
+    setWindowSize(width);
     setOnline(isOnline);
 
     await renderAsync(

@@ -1,12 +1,18 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, shadows, spacing } from '../constants/theme';
 import { useDetailPane } from '../hooks/useDetailPane';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+
+// In a lower window, such as a phone in landscape, header, footer and keyboard leave no room for the focused field.
+const MIN_HEIGHT_WITH_HEADER = 500;
 
 /** A page with a pinned `header` and a pinned `footer` that stays above the keyboard. It does not scroll. */
 export function Screen({ header, footer, children }) {
     const insets = useSafeAreaInsets();
     const { isBesideList } = useDetailPane();
+    const { height } = useWindowDimensions();
+    const isHeaderHidden = useIsKeyboardVisible() && height < MIN_HEIGHT_WITH_HEADER;
 
     return (
         // Android is edge-to-edge and does not resize the window for the keyboard, so both platforms need padding.
@@ -16,7 +22,7 @@ export function Screen({ header, footer, children }) {
             keyboardVerticalOffset={footer ? -insets.bottom : 0}
             style={styles.screen}
         >
-            {header}
+            {header && isHeaderHidden ? <View style={[styles.statusBarBackground, { height: insets.top }]} /> : header}
             <View style={styles.body}>{children}</View>
             {footer && (
                 <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
@@ -29,6 +35,7 @@ export function Screen({ header, footer, children }) {
 
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.page },
+    statusBarBackground: { backgroundColor: colors.primary },
     body: { flex: 1 },
     footer: { ...shadows.footer, paddingTop: spacing.md, backgroundColor: colors.surface },
     footerContent: {

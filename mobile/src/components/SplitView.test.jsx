@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderScreen, setWindowWidth } from '../../test/renderScreen';
+import { renderScreen, setWindowSize } from '../../test/renderScreen';
 import { Header } from './Header';
 import { Screen } from './Screen';
 import { SplitView } from './SplitView';
@@ -45,7 +45,7 @@ test('keeps typed text when rotation crosses the breakpoint', async () => {
     await renderScreen(SplitScreen, { width: 1133 });
     fireEvent.changeText(screen.getByLabelText('Comment'), 'Half a sentence');
 
-    setWindowWidth(744);
+    setWindowSize(744);
 
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Half a sentence');
 });

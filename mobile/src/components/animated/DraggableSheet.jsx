@@ -81,7 +81,7 @@ export function DraggableSheet({ title, tall = false, footer, onClose, children 
                     backdropComponent={SheetBackdrop}
                     handleComponent={SheetHandle}
                     onClose={onClose}
-                    style={{ marginHorizontal: Math.max((width - layout.formWidth) / 2, 0) }}
+                    style={{ marginHorizontal: Math.max((width - layout.formWidth) / 2, insets.left, insets.right) }}
                 >
                     {tall ? (
                         content

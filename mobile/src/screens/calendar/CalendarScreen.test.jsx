@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../test/calendar';
 import { createErrorResponse } from '../../../test/mockApi';
-import { getCurrentRoute, renderScreen, setWindowWidth } from '../../../test/renderScreen';
+import { getCurrentRoute, renderScreen, setWindowSize } from '../../../test/renderScreen';
 import { createTaskRow } from '../../../test/taskRows';
 import { adminUser, managerUser } from '../../../test/users';
 import { CalendarScreen } from './CalendarScreen';
@@ -85,7 +85,7 @@ test('keeps the selected day when the device rotates', async () => {
     await renderCalendar();
     await pressButton('Wednesday 10 February 2140');
 
-    setWindowWidth(1180);
+    setWindowSize(1180);
 
     expect(await screen.findByRole('heading', { name: 'Wednesday 10 February 2140' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { Path } from 'react-native-svg';
 import { createErrorResponse } from '../../../test/mockApi';
-import { getCurrentRoute, renderScreen, setOnline, setWindowWidth } from '../../../test/renderScreen';
+import { getCurrentRoute, renderScreen, setOnline, setWindowSize } from '../../../test/renderScreen';
 import { createPersonStatsHandler } from '../../../test/stats';
 import { managerUser, staffUser } from '../../../test/users';
 import { colors } from '../../constants/theme';
@@ -119,7 +119,7 @@ describe('personal stats', () => {
         await renderPersonalStats();
         pressButton('Previous week');
 
-        setWindowWidth(1180);
+        setWindowSize(1180);
 
         expect(screen.getByLabelText('Completion: 100%, 4 of 4 tasks')).toBeOnTheScreen();
     });
