@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/theme';
+import { useIosAnnouncement } from '../hooks/useIosAnnouncement';
 import { Text } from './Text';
 
 /** Puts `label` above a control, and `error` (or else `hint`) below it. */
 export function Field({ label, error, hint, children, style }) {
+    useIosAnnouncement(error);
+
     return (
         <View style={[styles.field, style]}>
             {Boolean(label) && (

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { isRetryableError } from '../api/ApiError';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 
 /** Shows a retryable error of `mutation`. Unless `onRetry` is given, Retry repeats the failed request. */
 export function RetryBanner({ mutation, onRetry = () => mutation.mutate(mutation.variables) }) {
@@ -12,14 +12,7 @@ export function RetryBanner({ mutation, onRetry = () => mutation.mutate(mutation
         return null;
     }
     return (
-        <Banner
-            role="alert"
-            aria-live="polite"
-            tone="danger"
-            icon="alert-circle"
-            message={mutation.error.message}
-            style={styles.banner}
-        >
+        <ErrorBanner message={mutation.error.message} style={styles.banner}>
             <Button
                 variant="text"
                 icon="refresh-cw"
@@ -28,7 +21,7 @@ export function RetryBanner({ mutation, onRetry = () => mutation.mutate(mutation
                 onPress={onRetry}
                 style={styles.button}
             />
-        </Banner>
+        </ErrorBanner>
     );
 }
 

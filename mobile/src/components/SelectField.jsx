@@ -20,7 +20,8 @@ export function SelectField({ label, options, value, onChange, placeholder = 'Ch
     const frame = (
         <InputFrame focused={isActive} invalid={Boolean(error)} disabled={disabled}>
             <Text
-                aria-hidden
+                // On Android the picker's label replaces its value, so TalkBack reads the value here.
+                aria-hidden={Platform.OS !== 'android'}
                 numberOfLines={1}
                 color={selectedOption && !disabled ? colors.text : colors.textMuted}
                 style={styles.value}

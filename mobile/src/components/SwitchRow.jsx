@@ -7,7 +7,8 @@ const WEB_PROPS = Platform.select({ web: { activeThumbColor: colors.surface, sty
 export function SwitchRow({ label, description, icon, value, onChange, disabled }) {
     const control = (
         <Switch
-            aria-label={label}
+            // The native Switch ignores aria-label.
+            accessibilityLabel={label}
             value={value}
             onValueChange={onChange}
             disabled={disabled}

@@ -9,6 +9,8 @@ export function Text({ variant = 'body', color, weight, align, style, ...textPro
     return (
         <NativeText
             maxFontSizeMultiplier={MAX_FONT_SCALE}
+            // The native Text ignores aria-live.
+            accessibilityLiveRegion={textProps['aria-live']}
             style={[
                 styles.text,
                 typography[variant],

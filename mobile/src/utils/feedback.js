@@ -8,7 +8,7 @@ export const useFeedbackStore = create(() => ({ toast: null, confirmation: null,
 let nextId = 1;
 
 // Android and browsers announce live regions; iOS has none.
-function announceOnIos(message) {
+export function announceOnIos(message) {
     if (Platform.OS === 'ios') {
         AccessibilityInfo.announceForAccessibility(message);
     }

@@ -7,8 +7,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
 import { confirmAction, showToast } from '../../utils/feedback';
 import { describeDeactivation } from '../../utils/peopleFormat';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { ErrorBanner } from '../ErrorBanner';
 import { SectionCard } from '../SectionCard';
 import { Text } from '../Text';
 
@@ -52,7 +52,7 @@ export function AccessCard({ user, style }) {
     return (
         <SectionCard icon="shield" title="Access" style={style}>
             {mutation.isError ? (
-                <Banner role="alert" tone="danger" icon="alert-circle" message={mutation.error.message} />
+                <ErrorBanner message={mutation.error.message} />
             ) : (
                 <Text color={colors.textSecondary}>{description}</Text>
             )}

@@ -6,8 +6,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { shareFile } from '../../utils/deviceFiles';
 import { showToast } from '../../utils/feedback';
 import { formatFileSize, formatNumber } from '../../utils/format';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { ErrorBanner } from '../ErrorBanner';
 import { Row } from '../Row';
 import { SectionCard } from '../SectionCard';
 import { Text } from '../Text';
@@ -39,7 +39,7 @@ export function ImportGuide({ errorMessage, isChecking, onChooseFile }) {
                 <Text color={colors.textSecondary}>
                     {'Save it from your spreadsheet as "CSV UTF-8". You check every row before anyone is invited.'}
                 </Text>
-                {errorMessage && <Banner role="alert" tone="danger" icon="alert-circle" message={errorMessage} />}
+                <ErrorBanner message={errorMessage} />
                 <Button
                     variant="dashed"
                     icon="file-plus"

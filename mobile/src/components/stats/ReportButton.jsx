@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { shareReport } from '../../api/stats';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { ErrorBanner } from '../ErrorBanner';
 import { Text } from '../Text';
 
 /** Offers the report of `range` in the share sheet on a phone, and as a download in the browser. */
@@ -12,15 +12,7 @@ export function ReportButton({ range }) {
 
     return (
         <>
-            {error && (
-                <Banner
-                    role="alert"
-                    tone="danger"
-                    icon="alert-circle"
-                    title="The report was not exported"
-                    message={error.message}
-                />
-            )}
+            {error && <ErrorBanner title="The report was not exported" message={error.message} />}
             <Button
                 label="Export CSV report"
                 icon="download"

@@ -34,7 +34,7 @@ function ViewerContent({ attachment }) {
         <View style={styles.placeholder}>
             <OfflineHint action="see this image" color={colors.textInverse} />
             {isOnline && !error && (
-                <ActivityIndicator aria-label="Loading the image" size="large" color={colors.textInverse} />
+                <ActivityIndicator accessibilityLabel="Loading the image" size="large" color={colors.textInverse} />
             )}
             {isOnline && error && (
                 <Text color={colors.textInverse} align="center">

@@ -6,6 +6,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { useSessionStatus } from '../../hooks/useSession';
 
 const EXPLANATIONS = {
@@ -31,7 +32,7 @@ export function AccountBlockedScreen() {
         <AuthLayout>
             <EmptyState compact {...EXPLANATIONS[sessionStatus]} />
             {profileCheck.isSuccess && <Banner role="alert" message="Nothing has changed yet." />}
-            {profileCheck.isError && <Banner role="alert" tone="danger" message={profileCheck.error.message} />}
+            {profileCheck.isError && <ErrorBanner message={profileCheck.error.message} />}
             <Button label="Check again" loading={profileCheck.isPending} onPress={profileCheck.mutate} />
             <Button variant="text" label="Sign out" onPress={signOut} />
         </AuthLayout>

@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Header } from '../../components/Header';
 import { ImportGuide } from '../../components/people/ImportGuide';
 import { ImportPreview } from '../../components/people/ImportPreview';
@@ -36,7 +36,7 @@ export function ImportUsersScreen({ navigation }) {
     const isDisabled = !isOnline || isChecking || isImporting;
     const footer = (
         <>
-            {errorMessage && <Banner role="alert" tone="danger" icon="alert-circle" message={errorMessage} />}
+            <ErrorBanner message={errorMessage} />
             {counts.invalid > 0 && (
                 <Text
                     variant="caption"
