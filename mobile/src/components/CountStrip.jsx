@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SELECTED_PROP } from '../constants/accessibility';
 import { colors, radii, spacing } from '../constants/theme';
 import { formatNumber } from '../utils/format';
 import { triggerHaptic } from '../utils/haptics';
@@ -11,8 +12,6 @@ import { Touchable } from './Touchable';
 const MAX_FONT_SCALE = 1.15;
 // From five digits on, a number in the headline size is wider than its cell on a small phone.
 const MIN_LONG_COUNT = 10_000;
-// ARIA does not allow aria-selected on a button, and React Native has no aria-pressed.
-const SELECTED_PROP = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
 
 function CountCell({ label, count, color = colors.brand, variant, isSelected, onPress }) {
     return (

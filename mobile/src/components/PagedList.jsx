@@ -1,27 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
-import { colors, layout, spacing } from '../constants/theme';
+import { Platform, StyleSheet, View } from 'react-native';
+import { layout, spacing } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { EmptyState } from './EmptyState';
-import { ErrorState } from './ErrorState';
 import { FAB_SIZE } from './Fab';
+import { NextPageState } from './NextPageState';
 import { QueryState } from './QueryState';
 
 const getItemId = (item) => item.id;
 
 function ItemSeparator() {
     return <View style={styles.separator} />;
-}
-
-function NextPageState({ query }) {
-    if (query.isFetchingNextPage) {
-        return <ActivityIndicator aria-label="Loading more" color={colors.brand} style={styles.spinner} />;
-    }
-    if (query.isFetchNextPageError) {
-        return <ErrorState compact title="The rest could not be loaded" onRetry={() => query.fetchNextPage()} />;
-    }
-    return null;
 }
 
 /**
@@ -67,5 +57,4 @@ const styles = StyleSheet.create({
     header: { gap: spacing.md, paddingBottom: spacing.md },
     empty: { gap: spacing.md },
     separator: { height: spacing.md },
-    spinner: { padding: spacing.xl },
 });

@@ -17,3 +17,8 @@ export const ROLE_LABELS = { staff: 'Staff', manager: 'Manager', admin: 'Adminis
 export function createOptions(labels) {
     return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }
+
+/** Like createOptions, with a first option that turns the filter off. */
+export function createFilterOptions(labels) {
+    return [{ value: null, label: 'Any' }, ...createOptions(labels)];
+}

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SELECTED_PROP } from '../../constants/accessibility';
 import { colors, radii } from '../../constants/theme';
 import { formatEntryCounts, listDotTones } from '../../utils/calendarFormat';
 import { triggerHaptic } from '../../utils/haptics';
@@ -9,8 +10,6 @@ import { Touchable } from '../Touchable';
 import { ToneDot } from './ToneDot';
 
 const MAX_FONT_SCALE = 1.3;
-// ARIA does not allow aria-selected on a button, and React Native has no aria-pressed.
-const SELECTED_PROP = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
 
 function getNumberColor({ isSelected, isToday, isMuted }) {
     if (isSelected) return colors.textInverse;

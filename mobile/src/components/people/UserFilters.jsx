@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createOptions, ROLE_LABELS } from '../../constants/labels';
+import { createFilterOptions, ROLE_LABELS } from '../../constants/labels';
 import { useDepartments } from '../../hooks/useDepartments';
 import { useUserCounts } from '../../hooks/useUsers';
 import { USER_STATUS_LABELS } from '../../utils/peopleFormat';
-import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
 import { CountStrip } from '../CountStrip';
+import { FilterSheet } from '../FilterSheet';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { SearchField } from '../SearchField';
@@ -18,9 +16,8 @@ import { DepartmentField } from './DepartmentField';
 
 export const DEFAULT_USER_FILTERS = { status: null, role: null, departmentId: null };
 
-const ANY_OPTION = { value: null, label: 'Any' };
-const STATUS_OPTIONS = [ANY_OPTION, ...createOptions(USER_STATUS_LABELS)];
-const ROLE_OPTIONS = [ANY_OPTION, ...createOptions(ROLE_LABELS)];
+const STATUS_OPTIONS = createFilterOptions(USER_STATUS_LABELS);
+const ROLE_OPTIONS = createFilterOptions(ROLE_LABELS);
 const STRIP_STATUSES = ['active', 'invited', 'incomplete'];
 
 function StatusStrip({ selectedStatus, onChange }) {
@@ -57,13 +54,6 @@ export function UserFilters({ filters, searchText, onChangeFilters, onChangeSear
     const getFieldProps = (name) => ({ value: filters[name], onChange: (value) => setFilter(name, value) });
     const closeSheet = () => setIsSheetOpen(false);
 
-    const sheetFooter = (
-        <ButtonRow>
-            <Button variant="secondary" label="Reset" onPress={() => onChangeFilters(DEFAULT_USER_FILTERS)} />
-            <Button label="Show users" onPress={closeSheet} />
-        </ButtonRow>
-    );
-
     return (
         <>
             <StatusStrip selectedStatus={filters.status} onChange={(status) => setFilter('status', status)} />
@@ -97,7 +87,12 @@ export function UserFilters({ filters, searchText, onChangeFilters, onChangeSear
                     ))}
                 </Row>
             )}
-            <BottomSheet visible={isSheetOpen} title="Filters" footer={sheetFooter} onClose={closeSheet}>
+            <FilterSheet
+                visible={isSheetOpen}
+                closeLabel="Show users"
+                onReset={() => onChangeFilters(DEFAULT_USER_FILTERS)}
+                onClose={closeSheet}
+            >
                 <ChipGroup
                     label="Status"
                     hint={'"To set up" means without a role or department.'}
@@ -106,7 +101,7 @@ export function UserFilters({ filters, searchText, onChangeFilters, onChangeSear
                 />
                 <ChipGroup label="Role" options={ROLE_OPTIONS} {...getFieldProps('role')} />
                 <DepartmentField emptyLabel="Any" {...getFieldProps('departmentId')} />
-            </BottomSheet>
+            </FilterSheet>
         </>
     );
 }

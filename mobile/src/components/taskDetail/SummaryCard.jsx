@@ -1,7 +1,7 @@
 import { checkRequestExtension } from '@countersign/domain/tasks/guards.js';
 import { millisecondsInDay } from 'date-fns/constants';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, layout, spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -16,26 +16,15 @@ import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
+import { LabelledValue } from '../LabelledValue';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
 import { DeadlineBadge } from '../tasks/DeadlineBadge';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { TaskDescription } from './TaskDescription';
 
 const MAX_LISTED_ASSIGNEES = 2;
 const MIN_SINGLE_ROW_WIDTH = 375;
-
-function SummaryField({ label, value, color }) {
-    return (
-        <View accessible style={styles.field}>
-            <Text variant="caption">{label}</Text>
-            <Text variant="label" color={color}>
-                {value}
-            </Text>
-        </View>
-    );
-}
 
 function AssigneesField({ task }) {
     const user = useCurrentUser();
@@ -43,12 +32,12 @@ function AssigneesField({ task }) {
     const names = task.assigneeIds.map((userId) => getPersonName(task, userId, user));
 
     if (names.length <= MAX_LISTED_ASSIGNEES) {
-        return <SummaryField label={names.length === 1 ? 'Assignee' : 'Assignees'} value={names.join(', ')} />;
+        return <LabelledValue label={names.length === 1 ? 'Assignee' : 'Assignees'} value={names.join(', ')} />;
     }
     return (
         <>
-            <Touchable onPress={() => setIsSheetOpen(true)} style={[styles.field, styles.pressableField]}>
-                <SummaryField
+            <Touchable onPress={() => setIsSheetOpen(true)} style={styles.pressableField}>
+                <LabelledValue
                     label="Assignees"
                     value={`${names[0]} and ${names.length - 1} others`}
                     color={colors.brand}
@@ -102,11 +91,14 @@ export function SummaryCard({ task, onRequestExtension }) {
     const zoneLabel = getZoneLabel(task.deadline);
 
     const deadlineField = (
-        <SummaryField label={zoneLabel ? `Deadline, ${zoneLabel}` : 'Deadline'} value={formatDateTime(task.deadline)} />
+        <LabelledValue
+            label={zoneLabel ? `Deadline, ${zoneLabel}` : 'Deadline'}
+            value={formatDateTime(task.deadline)}
+        />
     );
-    const creatorField = <SummaryField label="From" value={getPersonName(task, task.createdBy, user)} />;
+    const creatorField = <LabelledValue label="From" value={getPersonName(task, task.createdBy, user)} />;
     const submissionField = isSubmitted && (
-        <SummaryField label="Submitted on" value={formatDateTime(task.submittedAt)} />
+        <LabelledValue label="Submitted on" value={formatDateTime(task.submittedAt)} />
     );
     const description = Boolean(task.description) && <TaskDescription text={task.description} />;
 
@@ -155,7 +147,12 @@ export function SummaryCard({ task, onRequestExtension }) {
 
 const styles = StyleSheet.create({
     card: { paddingVertical: 14 },
-    field: { flexGrow: 1, flexShrink: 1 },
-    pressableField: { minHeight: layout.touchTarget, paddingTop: spacing.xs, marginVertical: -spacing.xs },
+    pressableField: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minHeight: layout.touchTarget,
+        paddingTop: spacing.xs,
+        marginVertical: -spacing.xs,
+    },
     shortcut: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
 });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
 import { useCandidates } from '../../hooks/useCandidates';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { BottomSheetList } from '../BottomSheet';
 import { EmptyState } from '../EmptyState';
-import { ErrorState } from '../ErrorState';
+import { NextPageState } from '../NextPageState';
 import { QueryState } from '../QueryState';
 import { SearchField } from '../SearchField';
 import { Skeleton } from '../Skeleton';
@@ -26,13 +26,6 @@ function SkeletonRows() {
             ))}
         </View>
     );
-}
-
-function NextPageState({ query }) {
-    if (query.isFetchNextPageError) {
-        return <ErrorState compact title="The rest could not be loaded" onRetry={query.loadMore} />;
-    }
-    return query.isFetchingNextPage ? <ActivityIndicator aria-label="Loading more" color={colors.brand} /> : null;
 }
 
 /** The search field and paged list of a PeoplePickerSheet. */
