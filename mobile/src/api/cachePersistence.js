@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { partialMatchKey } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 
+import { millisecondsInDay } from 'date-fns/constants';
 import { APP_VERSION } from '../constants/config';
 import { isAccessError } from './ApiError';
 import { queryClient } from './queryClient';
@@ -11,7 +12,7 @@ import { queryKeys } from './queryKeys';
 // Android cannot read an AsyncStorage value over 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8.
 export const MAX_CACHE_LENGTH = 650_000;
 export const MAX_PERSISTED_PAGES = 2;
-const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_CACHE_AGE_MS = 30 * millisecondsInDay;
 
 function shouldDehydrateQuery({ queryKey, state }) {
     return state.data !== undefined && !isAccessError(state.error) && !partialMatchKey(queryKey, queryKeys.image());

@@ -1,6 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { millisecondsInWeek } from 'date-fns/constants';
 
 /** A timeout is not retried, so that its error appears after 15 s. While offline, the retry waits for a connection. */
 function shouldRetryQuery(failureCount, error) {
@@ -10,7 +9,7 @@ function shouldRetryQuery(failureCount, error) {
 export const queryClient = new QueryClient({
     defaultOptions: {
         // The long gcTime keeps opened screens available offline.
-        queries: { staleTime: 30_000, gcTime: 7 * DAY_MS, retry: shouldRetryQuery },
+        queries: { staleTime: 30_000, gcTime: millisecondsInWeek, retry: shouldRetryQuery },
         // An offline write fails immediately instead of running later unnoticed. Only step ticks are queued.
         mutations: { networkMode: 'always' },
     },

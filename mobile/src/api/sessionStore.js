@@ -11,3 +11,12 @@ export const useSessionStore = create(() => ({ status: 'restoring', user: null, 
 export function selectSignedInUserId({ status, user }) {
     return status === 'signedIn' ? user.id : null;
 }
+
+/** Calls `listener` when a user signs in or out, or loses access. Returns the unsubscribe function. */
+export function subscribeToUserChange(listener) {
+    return useSessionStore.subscribe((session, previousSession) => {
+        if (selectSignedInUserId(session) !== selectSignedInUserId(previousSession)) {
+            listener();
+        }
+    });
+}

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { showToast } from '../utils/feedback';
 import { createRandomId } from '../utils/randomId';
 import { uploadAttachment } from './attachments';
-import { selectSignedInUserId, useSessionStore } from './sessionStore';
+import { subscribeToUserChange } from './sessionStore';
 
 /**
  * `uploads` holds the unfinished `{ id, taskId, kind, file, status, progress, error }` records, where `status` is
@@ -74,8 +74,4 @@ export function retryUpload(uploadId) {
 }
 
 // One user's files must never be sent with the next user's token.
-useSessionStore.subscribe((session, previousSession) => {
-    if (selectSignedInUserId(session) !== selectSignedInUserId(previousSession)) {
-        getUploads().forEach(({ id }) => removeUpload(id));
-    }
-});
+subscribeToUserChange(() => getUploads().forEach(({ id }) => removeUpload(id)));

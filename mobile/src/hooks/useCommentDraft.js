@@ -1,16 +1,12 @@
 import { create } from 'zustand';
 
-import { selectSignedInUserId, useSessionStore } from '../api/sessionStore';
+import { subscribeToUserChange } from '../api/sessionStore';
 import { createRandomId } from '../utils/randomId';
 
 /** Maps a task id to its `{ text, idempotencyKey }`, so that a draft stays with its task when the selection changes. */
 const useDraftStore = create(() => ({}));
 
-useSessionStore.subscribe((session, previousSession) => {
-    if (selectSignedInUserId(session) !== selectSignedInUserId(previousSession)) {
-        useDraftStore.setState({}, true);
-    }
-});
+subscribeToUserChange(() => useDraftStore.setState({}, true));
 
 export function useCommentDraft(taskId) {
     return useDraftStore((drafts) => drafts[taskId]);

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isAccessError, isRetryableError } from '../api/ApiError';
 import { invalidateAffectedQueries } from '../api/invalidation';
 import { showToast } from '../utils/feedback';
-import { applyServerErrors } from '../utils/formErrors';
+import { applyServerErrors } from '../utils/formSubmission';
 import { useIsMountedRef } from './useIsMountedRef';
 
 /** True if the request was based on a state of the task that is no longer current. */

@@ -1,16 +1,15 @@
+import { parseDate } from '@countersign/domain/periods.js';
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
-const DATE_ONLY_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
+const DATE_ONLY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const RELATIVE_DAY_LABELS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** `value` is a Date, an ISO timestamp, or a `yyyy-MM-dd` date, which is read as midnight in `timeZone`. */
 export function createZonedDate(value, timeZone) {
-    const match = typeof value === 'string' && DATE_ONLY_PATTERN.exec(value);
-    if (match) {
-        const [year, month, day] = match.slice(1).map(Number);
-        return new TZDate(year, month - 1, day, timeZone);
+    if (typeof value === 'string' && DATE_ONLY_PATTERN.test(value)) {
+        return parseDate(value, timeZone);
     }
     return new TZDate(new Date(value).getTime(), timeZone);
 }

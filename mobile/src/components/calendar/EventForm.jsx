@@ -8,7 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler, pickDirtyValues } from '../../utils/formSubmission';
 import { Button } from '../Button';
 import { DateTimeField } from '../DateTimeField';
 import { FormError } from '../FormError';
@@ -43,7 +43,7 @@ export function EventForm({ header, defaultValues, saveEvent, onSaved }) {
     }
 
     async function submitEvent(values) {
-        const changes = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+        const changes = pickDirtyValues(values, dirtyFields);
         const event = await saveEvent({ values, changes });
         disableGuard();
         // The user may have closed the form while the request was in flight.

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { createDepartment, updateDepartment } from '../../api/departments';
 import { showToast } from '../../utils/feedback';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formSubmission';
 import { FormTextField } from '../FormTextField';
 import { FormDialog } from './FormDialog';
 

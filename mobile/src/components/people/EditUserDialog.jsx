@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { updateUser } from '../../api/users';
 import { useCurrentUser } from '../../hooks/useSession';
 import { showToast } from '../../utils/feedback';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler, pickDirtyValues } from '../../utils/formSubmission';
 import { Banner } from '../Banner';
 import { FormDialog } from './FormDialog';
 import { IdentityFields, PositionFields } from './UserFields';
@@ -33,8 +33,7 @@ export function EditUserDialog({ user, onClose }) {
     const roleWarning = getRoleWarning({ user, role, isOwnAccount });
 
     const submitForm = createSubmitHandler(form, async (values) => {
-        // Unchanged fields are left out, so that another admin's concurrent edit to them is kept.
-        await updateUser(user.id, Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name])));
+        await updateUser(user.id, pickDirtyValues(values, dirtyFields));
         showToast('Changes saved');
         onClose();
     });

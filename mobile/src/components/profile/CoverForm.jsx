@@ -9,7 +9,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showSuccess } from '../../utils/feedback';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formSubmission';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { DateField } from '../DateField';

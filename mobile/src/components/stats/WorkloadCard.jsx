@@ -2,7 +2,7 @@ import { comparePeople } from '@countersign/domain/stats/formulas.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useIsWide } from '../../hooks/useIsWide';
-import { formatCount } from '../../utils/format';
+import { formatPeopleCount } from '../../utils/peopleFormat';
 import { ActionSheet } from '../ActionSheet';
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
@@ -79,7 +79,7 @@ export function WorkloadCard({ members }) {
             gap="sm"
             icon="users"
             title="Workload"
-            caption={formatCount(members.length, 'person', 'people')}
+            caption={formatPeopleCount(members.length)}
             topics={TOPICS}
         >
             {members.length > 0 ? (

@@ -1,6 +1,6 @@
 import { getReplaceableAssigneeIds } from '@countersign/domain/tasks/access.js';
 import { checkEdit } from '@countersign/domain/tasks/guards.js';
-import { getChainUserIds, getNamedApproverId, isPending, wasEverSubmitted } from '@countersign/domain/tasks/state.js';
+import { getChainUserIds, getNamedApproverId, isPending } from '@countersign/domain/tasks/state.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +10,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTaskMutation } from '../../hooks/useTaskMutation';
 import { showToast } from '../../utils/feedback';
+import { getEditLocks } from '../../utils/taskFormLocks';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { PeoplePickerSheet } from '../tasks/PeoplePickerSheet';
@@ -65,12 +66,7 @@ export function ReplaceApproverButton({ task, stage, iconOnly }) {
     if (!isPending(stage) || checkEdit(task, user)) {
         return null;
     }
-    const excludedIds = [
-        ...getChainUserIds(task.stages),
-        ...task.assigneeIds,
-        ...task.formerAssigneeIds,
-        ...(wasEverSubmitted(task) ? [user.id] : []),
-    ];
+    const excludedIds = [...getChainUserIds(task.stages), ...getEditLocks(task, user).approverIds.excludedIds];
     const buildChanges = (personId) => ({
         approverIds: task.stages.map((other) => (other.id === stage.id ? personId : getNamedApproverId(other))),
     });

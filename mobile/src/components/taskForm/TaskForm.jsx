@@ -6,7 +6,7 @@ import { createOptions, PRIORITY_LABELS } from '../../constants/labels';
 import { spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { applyServerErrors } from '../../utils/formErrors';
+import { applyServerErrors } from '../../utils/formSubmission';
 import { Button } from '../Button';
 import { DateTimeField } from '../DateTimeField';
 import { FormError } from '../FormError';

@@ -1,4 +1,4 @@
-import { ROLE_LABELS } from '../../constants/labels';
+import { formatPosition } from '../../utils/peopleFormat';
 import { Avatar } from '../Avatar';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -9,10 +9,6 @@ import { Text } from '../Text';
 import { CandidateList } from './CandidateList';
 
 const HIGH_WORKLOAD = 6;
-
-function describePosition({ role, departmentName }) {
-    return [ROLE_LABELS[role], departmentName].filter(Boolean).join(', ');
-}
 
 function WorkloadChip({ workload }) {
     if (workload === undefined) {
@@ -52,7 +48,7 @@ export function PeoplePickerSheet({
 
     function renderPerson(person) {
         const rowProps = {
-            description: describePosition(person),
+            description: formatPosition(person),
             left: <Avatar name={person.fullName} size={36} />,
             right: <WorkloadChip workload={person.workload} />,
         };

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
 import { FormTextField } from '../../components/FormTextField';
 import { Row } from '../../components/Row';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formSubmission';
 
 function getIntroduction({ code, purpose }) {
     // Invitations and resets use the same link, so a code in the link does not reveal which one it is.

@@ -6,7 +6,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { EmailField } from '../../components/auth/EmailField';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formSubmission';
 
 export function ForgotPasswordScreen({ navigation, route }) {
     const form = useForm({

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { useAppServices } from '../../hooks/useAppServices';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formSubmission';
 
 export function SignInScreen({ navigation }) {
     const { SignInExtras } = useAppServices();

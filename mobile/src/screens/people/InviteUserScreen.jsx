@@ -20,7 +20,7 @@ import { useIdempotentCreate } from '../../hooks/useIdempotentCreate';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showSuccess } from '../../utils/feedback';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formSubmission';
 
 const EMAIL_HINT = `The invitation is valid for ${ACCOUNT_LIMITS.invitationLifetimeDays} days.`;
 

@@ -13,7 +13,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showSuccess } from '../../utils/feedback';
-import { createSubmitHandler } from '../../utils/formErrors';
+import { createSubmitHandler } from '../../utils/formSubmission';
 
 export function ChangePasswordScreen({ navigation }) {
     const isOnline = useIsOnline();

@@ -31,3 +31,8 @@ export function createSubmitHandler(form, submit) {
         }
     });
 }
+
+/** The edited entries of `values`. Sending only these keeps a concurrent edit of the other fields. */
+export function pickDirtyValues(values, dirtyFields) {
+    return Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+}
