@@ -20,12 +20,11 @@ function revealFocusedInput(scrollView) {
  * A ScrollView that keeps the focused input visible when the keyboard shrinks it. Android and browsers do this
  * themselves; iOS does not.
  */
-export function FormScrollView({ ref, onLayout, ...scrollViewProps }) {
+export function FormScrollView({ ref, ...scrollViewProps }) {
     const scrollViewRef = useRef(null);
     useImperativeHandle(ref, () => scrollViewRef.current);
 
-    function handleLayout(event) {
-        onLayout?.(event);
+    function handleLayout() {
         if (Platform.OS === 'ios') {
             revealFocusedInput(scrollViewRef.current);
         }

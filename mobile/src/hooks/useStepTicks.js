@@ -27,7 +27,6 @@ export function useStepTicks(serverTask) {
 
     return {
         task,
-        hasUnsentTicks: task?.steps.some((step) => step.isUnsent) ?? false,
         setStepDone: (step, done) => enqueueTick({ taskId: task.id, step, done }),
     };
 }

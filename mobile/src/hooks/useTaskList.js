@@ -12,10 +12,9 @@ export function useTaskList(params, queryOptions) {
     });
 }
 
-export function useTaskCounts(scope, queryOptions) {
+export function useTaskCounts(scope) {
     return useQuery({
         queryKey: queryKeys.tasks('counts', scope),
         queryFn: ({ signal }) => fetchTaskCounts(scope, { signal }),
-        ...queryOptions,
     });
 }

@@ -16,7 +16,6 @@ export function FigureTaskList({ params, header, emptyHint }) {
     return (
         <PagedList
             query={query}
-            items={query.items}
             header={header}
             empty={{ icon: 'clipboard', title: 'No tasks here', hint: emptyHint }}
             renderItem={({ item }) => (

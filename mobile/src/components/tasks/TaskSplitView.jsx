@@ -5,10 +5,7 @@ import { TaskDetailPane } from '../taskDetail/TaskDetailPane';
 /** Shows `children` (a list) beside the selected task. `placeholder` holds the EmptyState props for no selection. */
 export function TaskSplitView({ placeholder, children }) {
     const { selectedTaskId, closeTask } = useTaskSelection();
-    // The key discards the pane's drafts and pending requests when another task is selected.
-    const detail = selectedTaskId ? (
-        <TaskDetailPane key={selectedTaskId} taskId={selectedTaskId} onClose={closeTask} />
-    ) : null;
+    const detail = selectedTaskId ? <TaskDetailPane taskId={selectedTaskId} onClose={closeTask} /> : null;
 
     return <SplitView list={children} detail={detail} placeholder={placeholder} onCloseDetail={closeTask} />;
 }

@@ -53,7 +53,6 @@ export function UsersScreen({ navigation, route }) {
         <Screen header={<Header title="Users" right={importButton} overlap refreshable />}>
             <PagedList
                 query={query}
-                extraData={selectedUserId}
                 header={
                     <UserFilters
                         filters={filters}
