@@ -7,6 +7,8 @@ import {
 import { taskPageSchema } from '@countersign/domain/tasks/responseSchemas.js';
 import { apiClient } from './client';
 import { shareRemoteFile } from './files';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
 
 function getPersonPath(userId) {
     return `/stats/people/${encodeURIComponent(userId)}`;
@@ -36,4 +38,8 @@ export function shareReport(range) {
         fileName: getReportFileName(range),
         mimeType: REPORT_MIME_TYPE,
     });
+}
+
+export function refetchActiveStats() {
+    return queryClient.refetchQueries({ queryKey: queryKeys.stats(), type: 'active' });
 }

@@ -68,7 +68,3 @@ export function useFigureTasks(params) {
         fetchPage: ({ cursor, signal }) => fetchFigureTasks({ ...params, cursor, signal }),
     });
 }
-
-export function refetchActiveStats() {
-    return queryClient.refetchQueries({ queryKey: queryKeys.stats(), type: 'active' });
-}

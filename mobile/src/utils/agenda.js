@@ -37,7 +37,7 @@ function groupByDate(days, { today, formatLongDate }) {
 }
 
 /** The selected day, followed by the rest of its month. */
-function buildMonthOutlook({ days, date }, dateFormat) {
+function buildMonthAgenda({ days, date }, dateFormat) {
     const entries = listEntries(days, 'day', date);
     const laterDays = selectDays(days, { from: shiftDate(date, 'day', 1), to: getPeriodRange('month', date).to });
     const laterRows = groupByDate(laterDays, dateFormat);
@@ -60,5 +60,5 @@ export function buildAgenda({ days, view, date, isWide }, dateFormat) {
     if (view === 'week') {
         return groupByDate(selectDays(days, getPeriodRange('week', date)), dateFormat);
     }
-    return isWide ? buildMonthOutlook({ days, date }, dateFormat) : listEntries(days, 'day', date);
+    return isWide ? buildMonthAgenda({ days, date }, dateFormat) : listEntries(days, 'day', date);
 }

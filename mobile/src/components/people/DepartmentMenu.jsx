@@ -7,8 +7,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { confirmAction, showToast } from '../../utils/feedback';
 import { formatPeopleCount } from '../../utils/peopleFormat';
 import { ActionSheet } from '../ActionSheet';
-import { PeoplePickerSheet } from '../tasks/PeoplePickerSheet';
 import { DepartmentDialog } from './DepartmentDialog';
+import { PeoplePickerSheet } from './PeoplePickerSheet';
 
 async function showOutcome(request, successMessage) {
     try {

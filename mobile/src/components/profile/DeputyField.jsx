@@ -6,7 +6,7 @@ import { Avatar } from '../Avatar';
 import { Field } from '../Field';
 import { Icon } from '../Icon';
 import { InputFrame } from '../InputFrame';
-import { PeoplePickerSheet } from '../tasks/PeoplePickerSheet';
+import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 

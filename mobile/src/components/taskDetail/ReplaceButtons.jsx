@@ -13,7 +13,7 @@ import { showToast } from '../../utils/feedback';
 import { getEditLocks } from '../../utils/taskFormLocks';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { PeoplePickerSheet } from '../tasks/PeoplePickerSheet';
+import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 
 /** Picks a person in place of `replacedId`, and saves the task fields that `buildChanges(personId)` returns. */
 function ReplaceButton({ task, replacedId, purpose, excludedIds, buildChanges, iconOnly = false }) {

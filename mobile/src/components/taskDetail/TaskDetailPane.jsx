@@ -20,7 +20,7 @@ import { FilesCard } from './FilesCard';
 import { renderPrimaryAction } from './PrimaryAction';
 import { StatusBanner } from './StatusBanner';
 import { StepsCard } from './StepsCard';
-import { SummaryCard } from './SummaryCard';
+import { TaskSummaryCard } from './TaskSummaryCard';
 import { TaskHeader } from './TaskHeader';
 import { TaskMenu } from './TaskMenu';
 
@@ -33,7 +33,7 @@ const NOT_FOUND_STATE = {
 function TaskSections({ task, onStepChange, onRequestExtension }) {
     return (
         <>
-            <SummaryCard task={task} onRequestExtension={onRequestExtension} />
+            <TaskSummaryCard task={task} onRequestExtension={onRequestExtension} />
             <StatusBanner task={task} />
             {task.flagged && <AttentionBanner task={task} />}
             {task.extensionRequest && <ExtensionCard key={task.extensionRequest.id} task={task} />}

@@ -3,8 +3,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../Chip';
 import { Field } from '../Field';
+import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 import { Row } from '../Row';
-import { PeoplePickerSheet } from '../tasks/PeoplePickerSheet';
 import { LockNote } from './LockNote';
 
 function AssigneeChip({ person, isFixed, onRemove }) {

@@ -6,9 +6,9 @@ import { spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useSession';
 import { Button } from '../Button';
 import { Field } from '../Field';
+import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 import { Row } from '../Row';
 import { SectionCard } from '../SectionCard';
-import { PeoplePickerSheet } from '../tasks/PeoplePickerSheet';
 import { ApproverRow } from './ApproverRow';
 import { LockNote } from './LockNote';
 

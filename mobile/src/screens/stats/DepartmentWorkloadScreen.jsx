@@ -1,11 +1,12 @@
 import { isAdmin } from '@countersign/domain/roles.js';
 import { statsRangeSchema } from '@countersign/domain/stats/inputSchemas.js';
+import { refetchActiveStats } from '../../api/stats';
 import { Header } from '../../components/Header';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { DepartmentResults } from '../../components/stats/DepartmentResults';
 import { TeamStats } from '../../components/stats/TeamStats';
 import { useCurrentUser } from '../../hooks/useSession';
-import { refetchActiveStats, useTeamStats } from '../../hooks/useStats';
+import { useTeamStats } from '../../hooks/useStats';
 
 /** Route params: `departmentId`, and optionally `from` and `to`, which add that range's results for an admin. */
 export function DepartmentWorkloadScreen({ route }) {

@@ -1,6 +1,7 @@
 import { personStatsQuerySchema } from '@countersign/domain/stats/inputSchemas.js';
 import { useState } from 'react';
 import { isAccessError } from '../../api/ApiError';
+import { refetchActiveStats } from '../../api/stats';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -10,7 +11,7 @@ import { FigureTaskList } from '../../components/stats/FigureTaskList';
 import { PersonalStats } from '../../components/stats/PersonalStats';
 import { createOptions } from '../../constants/labels';
 import { usePeriodSelection } from '../../hooks/usePeriodSelection';
-import { refetchActiveStats, usePersonStats } from '../../hooks/useStats';
+import { usePersonStats } from '../../hooks/useStats';
 
 // A longer name would take more than two lines between the header's buttons on a small phone.
 const MAX_INLINE_TITLE_LENGTH = 24;

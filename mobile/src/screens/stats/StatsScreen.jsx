@@ -1,16 +1,16 @@
 import { canManage, isAdmin } from '@countersign/domain/roles.js';
 import { useRef } from 'react';
+import { refetchActiveStats } from '../../api/stats';
 import { Header } from '../../components/Header';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { AnyTeamStats } from '../../components/stats/AnyTeamStats';
+import { AdminTeamStats } from '../../components/stats/AdminTeamStats';
 import { OrganizationStats } from '../../components/stats/OrganizationStats';
 import { PeriodTabs } from '../../components/stats/PeriodTabs';
 import { PersonalStats } from '../../components/stats/PersonalStats';
 import { TeamStats } from '../../components/stats/TeamStats';
 import { usePeriodSelection } from '../../hooks/usePeriodSelection';
 import { useCurrentUser } from '../../hooks/useSession';
-import { refetchActiveStats } from '../../hooks/useStats';
 
 function getViews(user) {
     return [
@@ -49,7 +49,7 @@ export function StatsScreen({ navigation, route }) {
             {view === 'personal' && (
                 <PersonalStats userId={user.id} selection={selection} hasPeriodTabs={hasViewTabs} />
             )}
-            {view === 'team' && (isAdmin(user) ? <AnyTeamStats /> : <TeamStats departmentId={user.departmentId} />)}
+            {view === 'team' && (isAdmin(user) ? <AdminTeamStats /> : <TeamStats departmentId={user.departmentId} />)}
             {view === 'organization' && <OrganizationStats />}
         </ScrollScreen>
     );

@@ -4,7 +4,7 @@ import { SetupCard } from '../../components/people/SetupCard';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { AttentionToggle } from '../../components/tasks/AttentionToggle';
-import { NumberStrip } from '../../components/tasks/NumberStrip';
+import { TaskCountStrip } from '../../components/tasks/TaskCountStrip';
 import { TaskList } from '../../components/tasks/TaskList';
 import { TaskSearchBar } from '../../components/tasks/TaskSearchBar';
 import { TaskSplitView } from '../../components/tasks/TaskSplitView';
@@ -54,7 +54,7 @@ export function TasksScreen({ navigation, route }) {
     );
     const listHeader = (
         <>
-            <NumberStrip counts={counts} filters={filters} onChangeFilters={setFilters} />
+            <TaskCountStrip counts={counts} filters={filters} onChangeFilters={setFilters} />
             <SetupCard />
             <TaskSearchBar
                 searchText={searchText}

@@ -9,7 +9,7 @@ import { SelectField } from '../SelectField';
 import { TeamStats } from './TeamStats';
 
 /** An admin's Team view: the workload of a department of their choice, at first their own. */
-export function AnyTeamStats() {
+export function AdminTeamStats() {
     const navigation = useNavigation();
     const [chosenId, setChosenId] = useState(useCurrentUser().departmentId);
 

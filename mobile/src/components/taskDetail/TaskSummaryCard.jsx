@@ -77,7 +77,7 @@ function ExtensionShortcut({ task, onPress }) {
     );
 }
 
-export function SummaryCard({ task, onRequestExtension }) {
+export function TaskSummaryCard({ task, onRequestExtension }) {
     const user = useCurrentUser();
     const isWide = useIsWide();
     const { width } = useWindowDimensions();

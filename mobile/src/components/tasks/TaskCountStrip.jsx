@@ -5,7 +5,7 @@ import { CountStrip } from '../CountStrip';
 const COUNT_LABELS = { open: 'Open', submitted: 'Submitted', overdue: 'Overdue', approved: 'Approved' };
 
 /** The scope's `counts`, undefined while they load. Each number toggles the filter for the tasks behind it. */
-export function NumberStrip({ counts, filters, onChangeFilters }) {
+export function TaskCountStrip({ counts, filters, onChangeFilters }) {
     const items = Object.entries(COUNT_LABELS).map(([countName, label]) => ({
         value: countName,
         label,
