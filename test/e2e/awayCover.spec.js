@@ -1,13 +1,9 @@
-import { getZonedDate, shiftDate } from '@countersign/domain/periods.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createSubmittedTask } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
-import { pickDate } from './support/datePicker.js';
-import { getButton, getSection, submitDecision } from './support/taskDetail.js';
-
-function getDateIn({ clock, context }, dayCount) {
-    return shiftDate(getZonedDate(clock.getNow(), context.config.timeZone), 'day', dayCount);
-}
+import { getFutureDate, pickDate } from './support/datePicker.js';
+import { getButton } from './support/pages.js';
+import { getSection, submitDecision } from './support/taskDetail.js';
 
 async function chooseDeputy(page, { fullName }) {
     await page.getByRole('button', { name: /^Deputy/ }).click();
@@ -34,7 +30,7 @@ test('a deputy receives a waiting approval and decides it on the record', async 
 test('ending a cover returns the undecided approval', async ({ server, organization, openApp }) => {
     const { manager, deputy } = organization;
     const task = await createSubmittedTask(organization);
-    const cover = { deputyId: deputy.id, from: getDateIn(server, 0), to: getDateIn(server, 5) };
+    const cover = { deputyId: deputy.id, from: getFutureDate(server, 0), to: getFutureDate(server, 5) };
     await requireSuccess(manager.api.put('/me/cover', cover));
     const page = await openApp(manager, { path: '/away-cover' });
 
@@ -47,7 +43,7 @@ test('ending a cover returns the undecided approval', async ({ server, organizat
 });
 
 test('a first day after the last day moves the last day with it', async ({ server, organization, openApp }) => {
-    const date = getDateIn(server, 20);
+    const date = getFutureDate(server, 20);
     const page = await openApp(organization.manager, { path: '/away-cover', width: 320 });
 
     await chooseDeputy(page, organization.deputy);

@@ -3,16 +3,12 @@ import { createEvent } from '../support/events.js';
 import { createTask, startTask } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
 import { pickDate } from './support/datePicker.js';
-import { TABLET_WIDTH } from './support/pages.js';
+import { getButton, TABLET_WIDTH } from './support/pages.js';
 
 // The organization is in Europe/Berlin, which is one hour ahead of UTC on Friday 5 February 2140.
 const DAY_PATH = '/calendar?date=2140-02-05';
 const DEADLINE = '2140-02-05T16:00:00.000Z';
 const EVENT_TIMES = { startsAt: '2140-02-05T09:00:00.000Z', endsAt: '2140-02-05T11:00:00.000Z' };
-
-function getButton(page, name) {
-    return page.getByRole('button', { name, exact: true });
-}
 
 test('the day view of the 5th lists its deadline and its event', async ({ organization, openApp }) => {
     await createTask(organization, { deadline: DEADLINE });

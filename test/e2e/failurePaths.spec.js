@@ -6,7 +6,8 @@ import { createStartedTask, createSubmittedTask, createTask, getTask, sendEdit }
 import { test as browserTest, expect } from './support/browserTest.js';
 import { getBuildDirectory } from './support/builds.js';
 import { getOfflineBanner } from './support/network.js';
-import { chooseFile, getButton, getSection, submitDecision } from './support/taskDetail.js';
+import { getButton } from './support/pages.js';
+import { chooseFile, getSection, submitDecision } from './support/taskDetail.js';
 import { getSaveButton, getTaskCard, getTitleField } from './support/taskScreens.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;

@@ -4,8 +4,9 @@ import { requireSuccess } from '../support/apiClient.js';
 import { listStoredFiles } from '../support/storage.js';
 import { createStartedTask, getTask, PDF_BYTES, sendUpload } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
-import { TABLET_WIDTH } from './support/pages.js';
-import { chooseFile, getButton, getSection, holdNextRequest } from './support/taskDetail.js';
+import { holdNextRequest } from './support/network.js';
+import { getButton, TABLET_WIDTH } from './support/pages.js';
+import { chooseFile, getSection } from './support/taskDetail.js';
 import { getTaskCard } from './support/taskScreens.js';
 
 const UPLOAD_URL_PATTERN = '**/api/tasks/*/attachments';

@@ -1,7 +1,8 @@
 import { expect, test } from './support/browserTest.js';
-import { TABLET_WIDTH } from './support/pages.js';
-import { chooseFile, getButton, getSection, submitDecision } from './support/taskDetail.js';
-import { fillTaskForm, getSaveButton, getTaskCard, getTomorrow } from './support/taskScreens.js';
+import { getFutureDate } from './support/datePicker.js';
+import { getButton, TABLET_WIDTH } from './support/pages.js';
+import { chooseFile, getSection, submitDecision } from './support/taskDetail.js';
+import { fillTaskForm, getSaveButton, getTaskCard } from './support/taskScreens.js';
 
 const TITLE = 'Spring exam timetable';
 const STEP_TEXTS = ['Collect room availability', 'Get the cover sheet signed'];
@@ -34,7 +35,7 @@ test('three people take a task through a rejection to final approval, each seein
         await getButton(managerPage, 'Create task').first().click();
         await fillTaskForm(managerPage, {
             title: TITLE,
-            date: getTomorrow(server),
+            date: getFutureDate(server, 1),
             assignees: [staff],
             stepTexts: STEP_TEXTS,
             approvers: [manager, approver],

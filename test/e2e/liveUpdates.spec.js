@@ -3,7 +3,7 @@ import { createApiClient, requireSuccess } from '../support/apiClient.js';
 import { createTask, sendEdit } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
 import { getOfflineBanner, STREAM_URL_PATTERN } from './support/network.js';
-import { getTaskRow } from './support/pages.js';
+import { getTaskCard } from './support/taskScreens.js';
 
 const NEW_TITLE = 'Autumn exam timetable';
 const POLL_INTERVAL_MS = 30_000;
@@ -25,7 +25,7 @@ function setVisibility(visibilityState) {
 test.beforeEach(async ({ organization, openApp }) => {
     task = await createTask(organization);
     page = await openApp(organization.staff);
-    await expect(getTaskRow(page, task.title)).toBeVisible();
+    await expect(getTaskCard(page, task.title)).toBeVisible();
 });
 
 test('a change made while the server was down appears after its restart', async ({ server, organization }) => {
@@ -36,7 +36,7 @@ test('a change made while the server was down appears after its restart', async 
 
     await server.startInstance({ port: Number(new URL(server.url).port) });
 
-    await expect(getTaskRow(page, NEW_TITLE)).toBeVisible();
+    await expect(getTaskCard(page, NEW_TITLE)).toBeVisible();
     await expect(getOfflineBanner(page)).toBeHidden();
 });
 
@@ -46,7 +46,7 @@ test('a change made in the background appears on return to the foreground', asyn
 
     await setVisibility('visible');
 
-    await expect(getTaskRow(page, NEW_TITLE)).toBeVisible();
+    await expect(getTaskCard(page, NEW_TITLE)).toBeVisible();
 });
 
 test('the list is polled while the stream is blocked', async ({ organization }) => {
@@ -57,13 +57,13 @@ test('the list is polled while the stream is blocked', async ({ organization }) 
 
     await page.clock.fastForward(POLL_INTERVAL_MS);
 
-    await expect(getTaskRow(page, NEW_TITLE)).toBeVisible();
+    await expect(getTaskCard(page, NEW_TITLE)).toBeVisible();
 });
 
 test('a task leaves the list of a removed assignee', async ({ organization }) => {
     await requireSuccess(sendEdit(organization.manager, task, { assigneeIds: [organization.colleague.id] }));
 
-    await expect(getTaskRow(page, task.title)).toBeHidden();
+    await expect(getTaskCard(page, task.title)).toBeHidden();
 });
 
 test('a burst of 100 events causes at most five refetches of the list', async ({ server, organization }) => {
@@ -75,7 +75,7 @@ test('a burst of 100 events causes at most five refetches of the list', async ({
     }
     // Events arrive in order, so the new title shows that the burst has been received.
     await renameTask(organization.manager);
-    await expect(getTaskRow(page, NEW_TITLE)).toBeVisible();
+    await expect(getTaskCard(page, NEW_TITLE)).toBeVisible();
 
     expect(requestedUrls.filter((url) => url.includes('/api/tasks?')).length).toBeLessThanOrEqual(5);
 });

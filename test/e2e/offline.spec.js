@@ -2,7 +2,8 @@ import { requireSuccess } from '../support/apiClient.js';
 import { createStartedTask, createTask, getTask, sendEdit } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
 import { API_URL_PATTERN, getOfflineBanner, goOffline, restartWithoutApi, waitUntilCached } from './support/network.js';
-import { getStepCheckbox, getTaskRow } from './support/pages.js';
+import { getStepCheckbox } from './support/pages.js';
+import { getTaskCard } from './support/taskScreens.js';
 
 async function openStartedTask({ organization, openApp }) {
     const task = await createStartedTask(organization);
@@ -35,7 +36,7 @@ test('acceptance 11: a step ticked in airplane mode syncs after reconnecting', a
 test('a cold start offline shows the opened task and the list', async ({ organization, openApp }) => {
     const task = await createTask(organization);
     const page = await openApp(organization.staff);
-    await getTaskRow(page, task.title).click();
+    await getTaskCard(page, task.title).click();
     await waitUntilCached(page, task.steps[0].text);
 
     await restartWithoutApi(page);
@@ -44,7 +45,7 @@ test('a cold start offline shows the opened task and the list', async ({ organiz
     await expect(getStepCheckbox(page, task.steps[0])).toBeVisible();
     await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeDisabled();
     await page.getByRole('button', { name: 'Back' }).click();
-    await expect(getTaskRow(page, task.title)).toBeVisible();
+    await expect(getTaskCard(page, task.title)).toBeVisible();
 });
 
 test('an unsent tick survives a restart', async ({ organization, openApp }) => {
@@ -83,6 +84,6 @@ test('a warm start shows the cached list before the server answers', async ({ or
     await page.route(API_URL_PATTERN, () => {});
     await page.reload();
 
-    await expect(getTaskRow(page, task.title)).toBeVisible();
+    await expect(getTaskCard(page, task.title)).toBeVisible();
     await expect(getOfflineBanner(page)).toBeHidden();
 });

@@ -3,11 +3,7 @@ import { getActivationUrl, inviteUser, waitForMails } from '../support/accounts.
 import { createDepartment, createUser } from '../support/people.js';
 import { createTask } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
-import { TABLET_WIDTH } from './support/pages.js';
-
-function getButton(scope, name) {
-    return scope.getByRole('button', { name, exact: true });
-}
+import { getButton, TABLET_WIDTH } from './support/pages.js';
 
 function getCard(page, name) {
     return page.getByRole('button', { name: new RegExp(`^${name}`) });

@@ -10,8 +10,9 @@ import {
 } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
 import { pickDate } from './support/datePicker.js';
-import { getPushRecord, PHONE_WIDTH, TABLET_WIDTH } from './support/pages.js';
-import { chooseMenuAction, getButton, getSection, holdNextRequest, submitDecision } from './support/taskDetail.js';
+import { holdNextRequest } from './support/network.js';
+import { getButton, getPushRecord, PHONE_WIDTH, TABLET_WIDTH } from './support/pages.js';
+import { chooseMenuAction, getSection, submitDecision } from './support/taskDetail.js';
 import { getTaskCard } from './support/taskScreens.js';
 
 test('acceptance check 5: Submit is blocked while a step is open', async ({ organization, openApp }) => {

@@ -1,15 +1,9 @@
 import { requireSuccess } from '../support/apiClient.js';
 import { createStartedTask, createTask, getTask, sendEdit } from '../support/tasks.js';
 import { expect, test } from './support/browserTest.js';
+import { getFutureDate } from './support/datePicker.js';
 import { getPushRecord } from './support/pages.js';
-import {
-    addSteps,
-    fillTaskForm,
-    getSaveButton,
-    getTaskCard,
-    getTitleField,
-    getTomorrow,
-} from './support/taskScreens.js';
+import { addSteps, fillTaskForm, getSaveButton, getTaskCard, getTitleField } from './support/taskScreens.js';
 
 const TITLE = 'Annual research report';
 
@@ -37,7 +31,7 @@ test.describe('with the local push channel', () => {
 
         await fillTaskForm(managerPage, {
             title: TITLE,
-            date: getTomorrow(server),
+            date: getFutureDate(server, 1),
             assignees: [staff],
             stepTexts: ['List the publications', 'Write the summary'],
             approvers: [manager, approver],
@@ -57,7 +51,7 @@ test.describe('with the local push channel', () => {
 test('a separate task is created for each assignee', async ({ server, organization, openApp }) => {
     const { manager, staff, colleague } = organization;
     const page = await openApp(manager, { path: '/task-form' });
-    const date = getTomorrow(server);
+    const date = getFutureDate(server, 1);
     await fillTaskForm(page, { title: TITLE, date, assignees: [staff, colleague], approvers: [manager] });
 
     await page.getByRole('switch', { name: 'A separate task for each assignee' }).click();
@@ -74,7 +68,12 @@ test('a retry after a lost response leaves one task with the latest input', asyn
 }) => {
     const { manager, staff } = organization;
     const page = await openApp(manager, { path: '/task-form' });
-    await fillTaskForm(page, { title: TITLE, date: getTomorrow(server), assignees: [staff], approvers: [manager] });
+    await fillTaskForm(page, {
+        title: TITLE,
+        date: getFutureDate(server, 1),
+        assignees: [staff],
+        approvers: [manager],
+    });
     await dropNextCreateResponse(page);
     await getSaveButton(page).click();
     await expect(page.getByText("Can't reach the server")).toBeVisible();

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { confirmAction } from '../utils/feedback';
 import { BottomSheet } from './BottomSheet';
@@ -18,10 +19,6 @@ function FilterScreen() {
             </BottomSheet>
         </>
     );
-}
-
-function pressButton(name) {
-    return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 /** Presses Android's back button, or performs VoiceOver's escape gesture on the modal named `title`. */

@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../test/interactions';
 import { getCurrentRoute, renderScreen } from '../../test/renderScreen';
 import { Button } from '../components/Button';
 import { Header } from '../components/Header';
@@ -16,10 +17,6 @@ function FormScreen({ navigation, route }) {
     return (
         <Screen header={<Header variant="close" title="Form" />} footer={<Button label="Save" onPress={saveForm} />} />
     );
-}
-
-async function pressButton(name) {
-    await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test('closes an unchanged form without confirmation', async () => {

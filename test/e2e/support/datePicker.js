@@ -1,3 +1,5 @@
+import { getZonedDate, shiftDate } from '@countersign/domain/periods.js';
+
 const MONTH_HEADING_PATTERN = /^[A-Z][a-z]+ \d{4}$/;
 
 /** Sets the DateField or DateTimeField named `label` to `date` (yyyy-MM-dd) and the optional `time` (HH:mm). */
@@ -20,4 +22,9 @@ export async function pickDate(page, label, date, time) {
         await dialog.getByLabel('Minute').selectOption({ label: minute });
     }
     await dialog.getByRole('button', { name: 'Done' }).click();
+}
+
+/** The date `dayCount` days after the server's current day, as yyyy-MM-dd. */
+export function getFutureDate({ clock, context }, dayCount) {
+    return shiftDate(getZonedDate(clock.getNow(), context.config.timeZone), 'day', dayCount);
 }

@@ -28,3 +28,18 @@ export async function restartWithoutApi(page) {
     await page.context().setOffline(false);
     await page.reload();
 }
+
+/** Holds back the next `method` request to `urlPattern`, and returns the function that lets it reach the server. */
+export async function holdNextRequest(page, method, urlPattern) {
+    let releaseRequest;
+    let hasHeldRequest = false;
+    const released = new Promise((resolve) => (releaseRequest = resolve));
+    await page.route(urlPattern, async (route) => {
+        if (!hasHeldRequest && route.request().method() === method) {
+            hasHeldRequest = true;
+            await released;
+        }
+        await route.continue();
+    });
+    return releaseRequest;
+}

@@ -36,8 +36,8 @@ export function getPushRecord(page) {
     return page.evaluate(() => globalThis.pushRecord);
 }
 
-export function getTaskRow(page, title) {
-    return page.getByRole('button', { name: title });
+export function getButton(scope, name) {
+    return scope.getByRole('button', { name, exact: true });
 }
 
 export function getStepCheckbox(page, step) {

@@ -1,9 +1,6 @@
 // Locators and steps for the task detail.
 import { PDF_BYTES } from '../../support/tasks.js';
-
-export function getButton(scope, name) {
-    return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './pages.js';
 
 /** A card or banner of the task: 'Status', 'Summary', 'Steps', 'Files', 'Approval chain', 'Activity' and others. */
 export function getSection(page, name) {
@@ -30,19 +27,4 @@ export async function submitDecision(page, label, comment = '') {
     const dialog = page.getByRole('dialog');
     await dialog.getByRole('textbox').fill(comment);
     await getButton(dialog, label).click();
-}
-
-/** Holds back the next `method` request to `urlPattern`, and returns the function that lets it reach the server. */
-export async function holdNextRequest(page, method, urlPattern) {
-    let releaseRequest;
-    let hasHeldRequest = false;
-    const released = new Promise((resolve) => (releaseRequest = resolve));
-    await page.route(urlPattern, async (route) => {
-        if (!hasHeldRequest && route.request().method() === method) {
-            hasHeldRequest = true;
-            await released;
-        }
-        await route.continue();
-    });
-    return releaseRequest;
 }

@@ -1,5 +1,4 @@
 // Locators and steps for the task list and the task form.
-import { getZonedDate, shiftDate } from '@countersign/domain/periods.js';
 import { pickDate } from './datePicker.js';
 
 /** The list row of the task named `title`. */
@@ -15,7 +14,7 @@ export function getSaveButton(page) {
     return page.getByRole('button', { name: 'Save', exact: true });
 }
 
-export async function addAssignees(page, users) {
+async function addAssignees(page, users) {
     await page.getByRole('button', { name: 'Add assignees' }).click();
     for (const { fullName } of users) {
         await page.getByRole('checkbox', { name: fullName }).click();
@@ -30,7 +29,7 @@ export async function addSteps(page, stepTexts) {
     }
 }
 
-export async function addApprovers(page, users) {
+async function addApprovers(page, users) {
     for (const { fullName } of users) {
         await page.getByRole('button', { name: 'Add approver' }).click();
         await page.getByRole('dialog').getByRole('button', { name: fullName }).click();
@@ -44,8 +43,4 @@ export async function fillTaskForm(page, { title, date, assignees, stepTexts = [
     await addAssignees(page, assignees);
     await addSteps(page, stepTexts);
     await addApprovers(page, approvers);
-}
-
-export function getTomorrow({ clock, context }) {
-    return shiftDate(getZonedDate(clock.getNow(), context.config.timeZone), 'day', 1);
 }

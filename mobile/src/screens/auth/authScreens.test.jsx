@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../test/interactions';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
 import { ActivateScreen } from './ActivateScreen';
@@ -7,9 +8,6 @@ import { SignInScreen } from './SignInScreen';
 
 const SIGNED_OUT = { status: 'signedOut', user: null };
 const EMAIL = 'lena@example.edu';
-
-const fillField = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
-const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 test('an empty sign-in form shows field errors and sends no request', async () => {
     const { requests } = await renderScreen(SignInScreen, SIGNED_OUT);

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
+import { pressButton } from '../../../test/interactions';
 import { createErrorResponse } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { CalendarLinkScreen } from './CalendarLinkScreen';
@@ -14,10 +15,6 @@ const LINK = {
 
 function renderLink(api) {
     return renderScreen(CalendarLinkScreen, { api: { 'GET /me/calendar-link': { link: LINK }, ...api } });
-}
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('creates a link', async () => {

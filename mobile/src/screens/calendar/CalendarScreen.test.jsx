@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../test/calendar';
+import { pressButton } from '../../../test/interactions';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen, setWindowSize } from '../../../test/renderScreen';
 import { createTaskRow } from '../../../test/taskRows';
@@ -11,10 +12,6 @@ const TASK = createTaskRow({ id: 'task-1', title: 'Annual report', deadline: '21
 async function renderCalendar({ tasks = [TASK], events = [buildEvent()], params, ...options } = {}) {
     const api = { 'GET /calendar': { tasks, events } };
     return renderScreen(CalendarScreen, { api, params: { date: '2140-02-05', ...params }, ...options });
-}
-
-async function pressButton(name) {
-    await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test("lists the selected day's deadlines and events in the organization's time", async () => {

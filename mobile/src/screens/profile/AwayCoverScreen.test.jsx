@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { createErrorResponse } from '../../../test/mockApi';
 import { renderScreen, setOnline } from '../../../test/renderScreen';
 import { adminUser, managerUser } from '../../../test/users';
@@ -12,10 +13,6 @@ function renderCover(cover, api) {
         user: managerUser,
         api: { 'GET /me/cover': { cover }, 'GET /users': { items: APPROVERS, nextCursor: null }, ...api },
     });
-}
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows a planned cover with its dates', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { Path } from 'react-native-svg';
+import { pressButton } from '../../../test/interactions';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen, setOnline, setWindowSize } from '../../../test/renderScreen';
 import { createPersonStatsHandler } from '../../../test/stats';
@@ -22,10 +23,6 @@ async function renderPersonalStats({ user = staffUser, handler = createPersonSta
         api: { [`GET /stats/people/${user.id}`]: handler },
     });
     await screen.findByRole('button', { name: /^(Completion:|Retry)/ });
-}
-
-function pressButton(name) {
-    fireEvent.press(screen.getByRole('button', { name }));
 }
 
 /** Jest has no layout engine, so this gives the chart of the card `title` a size. Returns the card's queries. */
@@ -99,7 +96,7 @@ describe('personal stats', () => {
         });
 
         for (let stepCount = 0; stepCount < 6; stepCount++) {
-            pressButton('Previous week');
+            await pressButton('Previous week');
         }
 
         expect(await screen.findByLabelText('Completion: 20%, 1 of 5 tasks')).toBeOnTheScreen();
@@ -107,17 +104,17 @@ describe('personal stats', () => {
 
     test('the title of an earlier week returns to the current week, which has no next week', async () => {
         await renderPersonalStats();
-        pressButton('Previous week');
-        pressButton('Previous week');
+        await pressButton('Previous week');
+        await pressButton('Previous week');
 
-        pressButton(/Back to this week/);
+        await pressButton(/Back to this week/);
 
         expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
     });
 
     test('rotating keeps the selected week', async () => {
         await renderPersonalStats();
-        pressButton('Previous week');
+        await pressButton('Previous week');
 
         setWindowSize(1180);
 
@@ -127,7 +124,7 @@ describe('personal stats', () => {
     test('a figure opens its tasks in the selected week', async () => {
         await renderPersonalStats();
 
-        pressButton('Not yet due: 2');
+        await pressButton('Not yet due: 2');
 
         expect(getCurrentRoute()).toMatchObject({
             name: 'StatsTasks',
@@ -144,7 +141,7 @@ describe('personal stats', () => {
     test('a sheet says how the figures are counted', async () => {
         await renderPersonalStats();
 
-        pressButton('How it is counted: Summary');
+        await pressButton('How it is counted: Summary');
 
         expect(await screen.findByText("The share of the period's tasks that are approved.")).toBeOnTheScreen();
     });
@@ -178,7 +175,7 @@ describe('personal stats', () => {
         await act(() => jest.advanceTimersByTimeAsync(millisecondsInMinute));
         await screen.findByText('11 – 17 January');
 
-        pressButton('Previous week');
+        await pressButton('Previous week');
 
         expect(screen.getByLabelText(/^Completion: 75%/)).toBeOnTheScreen();
     });
@@ -188,7 +185,7 @@ describe('personal stats', () => {
         handler.mockReturnValueOnce(createErrorResponse(429, 'Please try again in a moment.'));
         await renderPersonalStats({ handler });
 
-        pressButton('Retry');
+        await pressButton('Retry');
 
         expect(await screen.findByLabelText(/^Completion: 75%/)).toBeOnTheScreen();
     });

@@ -31,7 +31,7 @@ async function renderTask(task, user, { api, getTask = () => task } = {}) {
     return { getWrites: () => requests.filter(({ route }) => !route.startsWith('GET')) };
 }
 
-function pressButton(label) {
+function pressByLabel(label) {
     fireEvent.press(screen.getByLabelText(label));
 }
 
@@ -64,7 +64,7 @@ describe('the actions on offer', () => {
     ])('the menu of %s', async (_name, buildTask, user, expectedLabels) => {
         await renderTask(buildTask(), user);
 
-        pressButton('More actions');
+        pressByLabel('More actions');
 
         await screen.findByText('Task actions');
         expect(listPresentLabels(MENU_LABELS)).toEqual(expectedLabels);
@@ -90,7 +90,7 @@ describe('the actions on offer', () => {
         const task = buildAssignedTask();
         await renderTask(task, managerUser);
 
-        pressButton('More actions');
+        pressByLabel('More actions');
         fireEvent.press(await screen.findByLabelText(label));
 
         expect(getCurrentRoute()).toEqual({ name: 'TaskForm', params: { [parameterName]: task.id } });
@@ -103,7 +103,7 @@ describe('writes', () => {
         const api = { [`POST /tasks/${task.id}/submit`]: buildSubmittedTask(task) };
         const { getWrites } = await renderTask(task, staffUser, { api });
 
-        pressButton('Submit for approval');
+        pressByLabel('Submit for approval');
 
         expect(await screen.findByText('Maria Costa decides first.')).toBeOnTheScreen();
         expect(getWrites()).toMatchObject([{ body: { version: task.version } }]);
@@ -112,7 +112,7 @@ describe('writes', () => {
     test('resubmitting without a new result asks first', async () => {
         const { getWrites } = await renderTask(buildStartedTask(buildRejectedTask()), staffUser);
 
-        pressButton('Submit for approval');
+        pressByLabel('Submit for approval');
 
         expect(await screen.findByText('Submit without a new file?')).toBeOnTheScreen();
         expect(getWrites()).toEqual([]);
@@ -124,7 +124,7 @@ describe('writes', () => {
         await renderTask(task, staffUser, { api, getTask: () => task });
         task = runAction(task, cancelTask, { actor: managerUser });
 
-        pressButton('Start');
+        pressByLabel('Start');
 
         expect(await screen.findByText('This task was cancelled. The task has been reloaded.')).toBeOnTheScreen();
         expect(await screen.findByText('Cancelled by Maria Costa')).toBeOnTheScreen();
@@ -134,9 +134,9 @@ describe('writes', () => {
         const task = buildAssignedTask();
         const api = { [`POST /tasks/${task.id}/comments`]: createErrorResponse(429, 'Too many tries.') };
         const { getWrites } = await renderTask(task, staffUser, { api });
-        pressButton('Comment');
+        pressByLabel('Comment');
         fireEvent.changeText(screen.getByLabelText('Your comment'), 'Which rooms?');
-        pressButton('Send');
+        pressByLabel('Send');
 
         fireEvent.press(await screen.findByLabelText('Retry'));
 
@@ -153,7 +153,7 @@ describe('writes', () => {
         const api = { [`POST /tasks/${task.id}/extension/decision`]: declinedTask };
         const { getWrites } = await renderTask(task, managerUser, { api });
 
-        pressButton('Decline');
+        pressByLabel('Decline');
 
         expect(await screen.findByText('The deadline stays Thu 15 Jan 2099, 17:00.')).toBeOnTheScreen();
         expect(getWrites()).toMatchObject([{ body: input }]);
@@ -191,7 +191,7 @@ describe('the approval chain', () => {
     test('an earlier round stays readable', async () => {
         await renderTask(buildStartedTask(buildRejectedTask()), staffUser);
 
-        pressButton('Show 1 earlier round');
+        pressByLabel('Show 1 earlier round');
 
         expect(getCard('Round 1').getByText('Need signature')).toBeOnTheScreen();
     });
@@ -217,7 +217,7 @@ test('a task that is gone offers the way back', async () => {
     await renderScreen(TaskDetailScreen, { params: { taskId: 'deleted' } });
     await screen.findByText('This task is no longer here');
 
-    pressButton('Close');
+    pressByLabel('Close');
 
     expect(getCurrentRoute().name).toBe('Home');
 });

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { colleagueUser, buildAssignedTask } from '../../../test/taskStates';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
@@ -21,10 +22,6 @@ async function renderFilledForm(api) {
         api: { [`GET /tasks/${sourceTask.id}`]: sourceTask, ...api },
     });
     await screen.findByDisplayValue(sourceTask.title);
-}
-
-function pressButton(name) {
-    return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 async function saveForm() {

@@ -1,5 +1,6 @@
 import { TASK_REFUSALS } from '@countersign/domain/tasks/refusals.js';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../test/interactions';
 import { buildAssignedTask, buildSubmittedTask, decideCurrentStage, changePerson } from '../../../test/taskStates';
 import { createErrorResponse } from '../../../test/mockApi';
 import { renderScreen, setOnline } from '../../../test/renderScreen';
@@ -37,14 +38,6 @@ async function renderEditForm(initialTask = task) {
     return { acceptedEdits, changeRemotely };
 }
 
-function pressButton(name) {
-    return fireEventAsync.press(screen.getByRole('button', { name }));
-}
-
-function typeText(label, text) {
-    return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
 async function saveForm() {
     await pressButton('Save');
     await screen.findByText('Task saved');
@@ -58,7 +51,7 @@ async function saveIntoConflict() {
 test('an edit sends only the changed fields and the version', async () => {
     const { acceptedEdits } = await renderEditForm();
 
-    await typeText('Title', NEW_TITLE);
+    await fillField('Title', NEW_TITLE);
     await saveForm();
 
     expect(acceptedEdits).toEqual([{ title: NEW_TITLE, version: 1 }]);
@@ -93,7 +86,7 @@ test('a task cancelled during the edit disables Save with the reason', async () 
 describe('after a conflict', () => {
     test("the next save has the new version and omits the other user's fields", async () => {
         const { acceptedEdits, changeRemotely } = await renderEditForm();
-        await typeText('Title', NEW_TITLE);
+        await fillField('Title', NEW_TITLE);
         await changeRemotely({ description: 'Include the resits', steps: [] });
         await saveIntoConflict();
 
@@ -104,7 +97,7 @@ describe('after a conflict', () => {
 
     test('a field that both users changed keeps the typed text and is named', async () => {
         const { changeRemotely } = await renderEditForm();
-        await typeText('Title', NEW_TITLE);
+        await fillField('Title', NEW_TITLE);
         await changeRemotely({ title: 'Autumn exam timetable' });
 
         await saveIntoConflict();
@@ -115,8 +108,8 @@ describe('after a conflict', () => {
 
     test('changes to newly locked steps can be undone without losing the others', async () => {
         const { acceptedEdits, changeRemotely } = await renderEditForm();
-        await typeText('Title', NEW_TITLE);
-        await typeText('Step 1', 'Book the rooms');
+        await fillField('Title', NEW_TITLE);
+        await fillField('Step 1', 'Book the rooms');
         await changeRemotely({ status: 'submitted', currentStage: 1 });
         await saveIntoConflict();
 
@@ -128,7 +121,7 @@ describe('after a conflict', () => {
 
     test('closing the form still asks first', async () => {
         const { changeRemotely } = await renderEditForm();
-        await typeText('Title', NEW_TITLE);
+        await fillField('Title', NEW_TITLE);
         await changeRemotely({ priority: 'high' });
         await saveIntoConflict();
 
@@ -139,7 +132,7 @@ describe('after a conflict', () => {
 
     test('a task that already has the changes counts as saved', async () => {
         const { acceptedEdits, changeRemotely } = await renderEditForm();
-        await typeText('Title', NEW_TITLE);
+        await fillField('Title', NEW_TITLE);
         await changeRemotely({ title: NEW_TITLE });
 
         await saveForm();
