@@ -22,7 +22,7 @@ export function createInvalidationBatcher() {
 
     function invalidateQuery(query) {
         if (query.state.fetchStatus === 'fetching') {
-            // The response in flight may predate the event. Cancelling it would starve a slow connection.
+            // The response in flight may predate the event. Cancelling it could prevent any from completing.
             query.promise.then(
                 () => addQuery(query),
                 () => {},

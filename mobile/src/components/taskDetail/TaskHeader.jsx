@@ -14,7 +14,7 @@ const PRIORITY_CHIPS = { high: { tone: 'danger', icon: 'flag' }, low: { tone: 'm
 const MIN_TOOLBAR_WIDTHS = { screen: 320, pane: 1100 };
 const COMPACT_TITLE_LENGTH = 24;
 
-/** `task` is undefined while loading or gone. While `isTyping` on a phone, it leaves room for the keyboard. */
+/** `task` is undefined while loading or deleted. While `isTyping` on a phone, it leaves room for the keyboard. */
 export function TaskHeader({ task, menu, isTyping, overlap }) {
     const { isBesideList } = useDetailPane();
     const { width, height, fontScale } = useWindowDimensions();

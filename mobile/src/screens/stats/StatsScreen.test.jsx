@@ -157,11 +157,11 @@ describe('personal stats', () => {
 
     test('a task becomes overdue on screen as its deadline passes', async () => {
         const nextDeadline = '2027-01-08T09:10:00.000Z';
-        function handler(request) {
+        function handleRequest(request) {
             const current = new Date() < new Date(nextDeadline) ? { nextDeadline } : { overdue: 1 };
             return createPersonStatsHandler({}, { current })(request);
         }
-        await renderPersonalStats({ handler });
+        await renderPersonalStats({ handler: handleRequest });
 
         await act(() => jest.advanceTimersByTimeAsync(10 * millisecondsInMinute));
 
