@@ -1,8 +1,8 @@
 import { G } from 'react-native-svg';
-import { VictoryLabel } from 'victory-native/lib/components/victory-label';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
 import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 import { colors } from '../../constants/theme';
+import { ChartCurve, ChartLabel, ChartPoint } from './chartPrimitives';
 import { StatsCard } from './StatsCard';
 import { CHART_LABEL_STYLE, TrendChart } from './TrendChart';
 
@@ -37,13 +37,20 @@ export function OnTimeTrendCard({ trend, selection }) {
         return (
             <>
                 {/* The default group clips at the plot's edge, which would halve the line at 0 and 100. */}
-                <VictoryLine {...seriesProps} data={points} groupComponent={<G />} style={LINE_STYLE} />
+                <VictoryLine
+                    {...seriesProps}
+                    data={points}
+                    dataComponent={<ChartCurve />}
+                    groupComponent={<G />}
+                    style={LINE_STYLE}
+                />
                 <VictoryScatter
                     {...seriesProps}
                     data={definedPoints}
+                    dataComponent={<ChartPoint />}
                     labels={({ datum }) => String(datum.y)}
                     labelComponent={
-                        <VictoryLabel verticalAnchor="middle" dy={({ datum }) => getLabelOffset(points, datum)} />
+                        <ChartLabel verticalAnchor="middle" dy={({ datum }) => getLabelOffset(points, datum)} />
                     }
                     size={4}
                     style={POINT_STYLE}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import ProgressCircle from 'react-native-progress/Circle';
+// The default export adds animation, which stays at 0 in a browser and passes a native-only prop to the DOM.
+import { ProgressCircle } from 'react-native-progress/Circle';
 import { TOPIC_TEXTS } from '../../constants/statsTexts';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatCount, formatNumber, formatPercent } from '../../utils/format';
@@ -25,8 +26,6 @@ function RateRing({ label, percent, description, change, color, onPress }) {
         <Touchable aria-label={`${label}: ${spokenParts.join(', ')}`} onPress={onPress} style={styles.column}>
             <View style={styles.ring}>
                 <ProgressCircle
-                    // The animated circle stays at 0 in the browser.
-                    animated={false}
                     progress={(percent ?? 0) / 100}
                     size={RING_SIZE}
                     thickness={9}

@@ -1,6 +1,7 @@
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 import { FIGURE_TEXTS } from '../../constants/statsTexts';
 import { colors } from '../../constants/theme';
+import { ChartBar, ChartLabel } from './chartPrimitives';
 import { Legend } from './Legend';
 import { StatsCard } from './StatsCard';
 import { CHART_LABEL_STYLE, TrendChart } from './TrendChart';
@@ -32,6 +33,8 @@ export function TaskTrendCard({ trend, selection }) {
                 {...seriesProps}
                 data={trend.map((figures, index) => ({ x: index + offset, y: figures[figure] }))}
                 labels={({ datum }) => (datum.y > 0 ? String(datum.y) : null)}
+                dataComponent={<ChartBar />}
+                labelComponent={<ChartLabel />}
                 barWidth={BAR_WIDTH * columnWidth}
                 cornerRadius={{ top: ({ datum }) => (datum.y > 0 ? 4 : 0) }}
                 style={{ data: { fill: color }, labels: labelStyle }}

@@ -8,6 +8,7 @@ import { triggerHaptic } from '../../utils/haptics';
 import { formatPeriod } from '../../utils/statsFormat';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { ChartLabel, ChartLine } from './chartPrimitives';
 
 const MIN_HEIGHT = 148;
 const AXIS_WIDTH = 28;
@@ -75,6 +76,9 @@ export function TrendChart({ trend, selection, maxValue, describePeriod, renderS
                                 offsetX={axisWidth}
                                 tickValues={[0, maxValue / 2, maxValue]}
                                 tickFormat={(value) => (hasAxisLabels ? String(value) : '')}
+                                axisComponent={<ChartLine />}
+                                gridComponent={<ChartLine />}
+                                tickLabelComponent={<ChartLabel />}
                                 style={AXIS_STYLE}
                             />
                             {renderSeries(seriesProps)}
