@@ -1,7 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 export async function pressButton(name) {
-    await fireEventAsync.press(await screen.findByRole('button', { name }));
+    const button = await screen.findByRole('button', { name });
+    // fireEventAsync would wait for the handler's promise, which can in turn wait for a confirmation.
+    await act(async () => {
+        fireEvent.press(button);
+    });
 }
 
 export function fillField(label, text) {

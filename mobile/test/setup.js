@@ -57,3 +57,14 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
         default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
     };
 });
+
+// The timeout of a request that a test leaves unanswered would otherwise fire during a later test file.
+const mockWatchdogs = [];
+jest.mock('../src/utils/watchdog', () => ({
+    createWatchdog(timeoutMs, parentSignal) {
+        const watchdog = jest.requireActual('../src/utils/watchdog').createWatchdog(timeoutMs, parentSignal);
+        mockWatchdogs.push(watchdog);
+        return watchdog;
+    },
+}));
+afterEach(() => mockWatchdogs.splice(0).forEach((watchdog) => watchdog.stop()));

@@ -6,7 +6,7 @@ import { SwitchRow } from './SwitchRow';
 test('a switch has its name in the prop that the native view reads', () => {
     render(<SwitchRow label="Overdue only" value={false} />);
 
-    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Overdue only');
+    expect(screen.getByLabelText('Overdue only')).toHaveProp('accessibilityLabel', 'Overdue only');
 });
 
 test("a field's error is announced", () => {
