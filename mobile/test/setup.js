@@ -5,7 +5,11 @@ configure({ asyncUtilTimeout: 15_000 });
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+    BottomSheetFlatList: require('./TestList').TestList,
+}));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -68,3 +72,29 @@ jest.mock('../src/utils/watchdog', () => ({
     },
 }));
 afterEach(() => mockWatchdogs.splice(0).forEach((watchdog) => watchdog.stop()));
+
+// Updates during findBy and waitFor need no act(), but React can render them after the wait has ended. Each task keeps
+// the environment in which it was scheduled, so an update outside both act() and a wait still warns.
+jest.mock('scheduler', () => {
+    const scheduler = jest.requireActual('scheduler');
+
+    function bindActEnvironment(task) {
+        const scheduledEnvironment = global.IS_REACT_ACT_ENVIRONMENT;
+        return (didTimeout) => {
+            const currentEnvironment = global.IS_REACT_ACT_ENVIRONMENT;
+            global.IS_REACT_ACT_ENVIRONMENT = scheduledEnvironment;
+            try {
+                const continuation = task(didTimeout);
+                return continuation && bindActEnvironment(continuation);
+            } finally {
+                global.IS_REACT_ACT_ENVIRONMENT = currentEnvironment;
+            }
+        };
+    }
+
+    return {
+        ...scheduler,
+        unstable_scheduleCallback: (priority, task) =>
+            scheduler.unstable_scheduleCallback(priority, bindActEnvironment(task)),
+    };
+});
