@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { createErrorResponse } from '../../../test/mockApi';
 import { createPeopleResponses, createUserRecord, physicsDepartment } from '../../../test/people';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
@@ -13,10 +14,10 @@ async function renderForm(response = createUserRecord()) {
     return { handleInvitation };
 }
 
-function submitForm(email = 'nora@example.edu') {
+async function submitForm(email = 'nora@example.edu') {
     fireEvent.changeText(screen.getByLabelText('Full name'), 'Nora Lindqvist');
     fireEvent.changeText(screen.getByLabelText('Email'), email);
-    fireEvent.press(screen.getByText('Send invitation'));
+    await pressButton('Send invitation');
 }
 
 test('invites into a department that was created on the form', async () => {
@@ -26,7 +27,7 @@ test('invites into a department that was created on the form', async () => {
     fireEvent.press(screen.getByText('Create'));
     await screen.findByText('Department created');
 
-    submitForm();
+    await submitForm();
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
     expect(handleInvitation.mock.lastCall[0].body).toEqual({
@@ -40,7 +41,7 @@ test('invites into a department that was created on the form', async () => {
 test('does not send an invalid address', async () => {
     const { handleInvitation } = await renderForm();
 
-    submitForm('nora');
+    await submitForm('nora');
 
     expect(await screen.findByText(/Enter an email address such as/)).toBeOnTheScreen();
     expect(handleInvitation).not.toHaveBeenCalled();
@@ -49,7 +50,7 @@ test('does not send an invalid address', async () => {
 test('keeps the input when the address is taken', async () => {
     await renderForm(createErrorResponse(422, 'Invalid', { fields: { email: 'This address is taken.' } }));
 
-    submitForm();
+    await submitForm();
 
     expect(await screen.findByText('This address is taken.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Nora Lindqvist');

@@ -1,20 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDeferred } from '../../../test/deferred';
+import { pressButton } from '../../../test/interactions';
 import { createErrorResponse } from '../../../test/mockApi';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
 import { navigationRef } from '../../navigation/navigationRef';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 
-function submitPasswords(currentPassword, newPassword) {
+async function submitPasswords(currentPassword, newPassword) {
     fireEvent.changeText(screen.getByLabelText('Current password'), currentPassword);
     fireEvent.changeText(screen.getByLabelText('New password'), newPassword);
-    fireEvent.press(screen.getByRole('button', { name: 'Save password' }));
+    await pressButton('Save password');
 }
 
 test('sends both passwords untrimmed and goes back', async () => {
     const { requests } = await renderScreen(ChangePasswordScreen, { api: { 'POST /me/password': '' } });
 
-    submitPasswords('old password', ' a new password ');
+    await submitPasswords('old password', ' a new password ');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
     expect(requests[0].body).toEqual({ currentPassword: 'old password', newPassword: ' a new password ' });
@@ -23,7 +24,7 @@ test('sends both passwords untrimmed and goes back', async () => {
 test('refuses a short password without a request', async () => {
     const { requests } = await renderScreen(ChangePasswordScreen);
 
-    submitPasswords('old password', 'short');
+    await submitPasswords('old password', 'short');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 10 characters.');
     expect(requests).toEqual([]);
@@ -33,7 +34,7 @@ test('keeps the new password when the current one is wrong', async () => {
     const refusal = createErrorResponse(422, 'Refused.', { fields: { currentPassword: 'Wrong password.' } });
     await renderScreen(ChangePasswordScreen, { api: { 'POST /me/password': refusal } });
 
-    submitPasswords('wrong password', 'a new password');
+    await submitPasswords('wrong password', 'a new password');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Wrong password.');
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('a new password');
@@ -44,7 +45,7 @@ test('a late response does not close the screen that has been opened since', asy
     const { requests } = await renderScreen(ChangePasswordScreen, {
         api: { 'POST /me/password': () => response.promise },
     });
-    submitPasswords('old password', 'a new password');
+    await submitPasswords('old password', 'a new password');
     await waitFor(() => expect(requests).toHaveLength(1));
     act(() => navigationRef.navigate('Notifications'));
 
@@ -59,7 +60,7 @@ test('the return key sends nothing while a request is in flight', async () => {
     const { requests } = await renderScreen(ChangePasswordScreen, {
         api: { 'POST /me/password': () => response.promise },
     });
-    submitPasswords('old password', 'a new password');
+    await submitPasswords('old password', 'a new password');
     await waitFor(() => expect(requests).toHaveLength(1));
 
     fireEvent(screen.getByLabelText('New password'), 'submitEditing');
