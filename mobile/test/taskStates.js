@@ -23,19 +23,24 @@ const PEOPLE = Object.fromEntries(
     [staffUser, colleagueUser, managerUser, adminUser, deputyUser].map((user) => [user.id, { ...user, away: false }]),
 );
 
+/** Drops the derived fields of the previous body, which presentTask would keep. */
+function presentCurrentTask({ assignees, overdue, flagged, ...task }, now) {
+    return presentTask(task, now);
+}
+
 function buildCommand(actor, input, now = DEFAULT_TIME) {
     return { actor, input, now, timeZone: 'Europe/Berlin', createId: createRandomId };
 }
 
 export function runAction(task, action, { actor, input = {}, now }) {
     const command = buildCommand(actor, input, now);
-    return presentTask(applyAction({ ...task, people: PEOPLE }, action, command).after, command.now);
+    return presentCurrentTask(applyAction({ ...task, people: PEOPLE }, action, command).after, command.now);
 }
 
 /** Returns `task` after `changes` were made to `user`, such as `{ active: false }`. */
 export function changePerson(task, user, changes) {
     const people = { ...PEOPLE, [user.id]: { ...PEOPLE[user.id], ...changes } };
-    return presentTask(applyPeopleChange({ ...task, people }, buildCommand(null, {})).after, DEFAULT_TIME);
+    return presentCurrentTask(applyPeopleChange({ ...task, people }, buildCommand(null, {})).after, DEFAULT_TIME);
 }
 
 /** One step for `staffUser`, created by `managerUser`, approved by `managerUser` and then `adminUser`. */
@@ -51,7 +56,7 @@ export function buildAssignedTask(inputOverrides) {
         ...inputOverrides,
     };
     const { after } = applyCreation({ id: createRandomId(), people: PEOPLE }, buildCommand(managerUser, input));
-    return presentTask(after, DEFAULT_TIME);
+    return presentCurrentTask(after, DEFAULT_TIME);
 }
 
 export function buildStartedTask(task = buildAssignedTask()) {
