@@ -2,8 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, renderAsync } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-// Its mock replaces requestAnimationFrame on import, which has to precede the replacement below.
-import 'react-native-worklets';
 import { queryClient } from '../src/api/queryClient';
 import { useSessionStore } from '../src/api/sessionStore';
 import { UiProvider } from '../src/components/UiProvider';
@@ -29,15 +27,6 @@ queryClient.setDefaultOptions({
     mutations: { ...mutations, gcTime: Infinity },
 });
 notifyManager.setNotifyFunction((notify) => act(notify));
-// FlashList updates its state in an animation frame after the first rows have rendered.
-global.requestAnimationFrame = (callback) =>
-    setTimeout(
-        () =>
-            act(() => {
-                callback(Date.now());
-            }),
-        0,
-    );
 
 afterEach(() => {
     cleanup();

@@ -40,6 +40,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// FlashList sets state in an animation frame after its first rows have rendered, which would be outside act().
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'),
+    useUnmountAwareAnimationFrame: () => ({ requestAnimationFrame: (callback) => callback() }),
+}));
+
 jest.mock('expo-constants', () => {
     const constants = jest.requireActual('expo-constants');
     const extra = {
