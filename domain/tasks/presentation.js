@@ -27,11 +27,11 @@ export function indexPeople(people) {
 /** The API form of a task. `people` holds only the users that the task references. */
 export function presentTask(task, now) {
     const people = indexPeople(listReferencedUserIds(task).map((id) => presentPerson(task.people[id])));
-    return {
+    // Adding properties after a spread is several times slower on Node 20.
+    return Object.assign({}, task, {
+        people,
         assignees: task.assigneeIds.map((id) => ({ id, fullName: people[id].fullName })),
         overdue: isOverdue(task, now),
         flagged: task.flags.length > 0,
-        ...task,
-        people,
-    };
+    });
 }
