@@ -2,6 +2,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii, spacing } from '../constants/theme';
 import { useDetailPane } from '../hooks/useDetailPane';
+import { useIsHeaderExtended } from '../hooks/useHeaderOverlap';
 import { BackButton } from './header/BackButton';
 import { HeaderBackground } from './header/HeaderBackground';
 import { NotificationBell } from './header/NotificationBell';
@@ -10,7 +11,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { Row } from './Row';
 import { Text } from './Text';
 
-const OVERLAP_HEIGHT = 44;
+const OVERLAP_HEIGHT = 32;
 const MAX_FONT_SCALE = 1.3;
 
 function HeaderTitle({ eyebrow, title, variant, color }) {
@@ -44,11 +45,12 @@ function getTitleVariant(title, isLarge) {
 
 /**
  * The header of every screen. `variant` is 'tab' (with the bell), 'back' or 'close'. `children` go below the title.
- * `overlap` pulls the following content over the lower edge. Beside a SplitView list it has no gradient or back button.
+ * Beside a SplitView list it has no gradient or back button.
  */
-export function Header({ variant = 'back', title, eyebrow, right, titleBelow, overlap, refreshable, children }) {
+export function Header({ variant = 'back', title, eyebrow, right, titleBelow, refreshable, children }) {
     const insets = useSafeAreaInsets();
     const { isBesideList } = useDetailPane();
+    const isExtended = useIsHeaderExtended();
     const isTab = variant === 'tab';
     const hasGradient = !isBesideList;
     const isTitleBelow = titleBelow && hasGradient;
@@ -67,7 +69,7 @@ export function Header({ variant = 'back', title, eyebrow, right, titleBelow, ov
         <View
             style={[
                 hasGradient ? styles.gradientHeader : styles.paneHeader,
-                hasGradient && overlap && styles.overlap,
+                isExtended && styles.extended,
                 { paddingTop: Math.max(insets.top + spacing.sm, spacing.xl) },
             ]}
         >
@@ -99,7 +101,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     paneHeader: { paddingHorizontal: 6 },
-    overlap: { paddingBottom: OVERLAP_HEIGHT + spacing.xs, marginBottom: -OVERLAP_HEIGHT },
+    extended: { paddingBottom: OVERLAP_HEIGHT + spacing.lg, marginBottom: -OVERLAP_HEIGHT },
     content: {
         width: '100%',
         maxWidth: layout.gridWidth,

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { Platform, StyleSheet, View } from 'react-native';
 import { layout, spacing } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useScreenScroll } from '../hooks/useHeaderOverlap';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { EmptyState } from './EmptyState';
 import { FAB_SIZE } from './Fab';
@@ -20,6 +21,7 @@ function ItemSeparator() {
  */
 export function PagedList({ query, items, header, empty, skeleton, onRefresh, hasFab = false, ...listProps }) {
     const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
+    const { paddingTop, handleScroll } = useScreenScroll();
     const paddingBottom = useBottomInset() + spacing.xxxl + (hasFab ? FAB_SIZE : 0);
 
     return (
@@ -37,6 +39,7 @@ export function PagedList({ query, items, header, empty, skeleton, onRefresh, ha
                     </View>
                 }
                 ListFooterComponent={<NextPageState query={query} />}
+                onScroll={handleScroll}
                 onEndReached={query.loadMore}
                 onEndReachedThreshold={1}
                 refreshControl={refreshControl}
@@ -45,7 +48,7 @@ export function PagedList({ query, items, header, empty, skeleton, onRefresh, ha
                 keyboardShouldPersistTaps="handled"
                 // react-native-web applies 'on-drag' to every scroll event, including those caused by filtering.
                 keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-                contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom }}
+                contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop, paddingBottom }}
                 {...listProps}
             />
         </View>

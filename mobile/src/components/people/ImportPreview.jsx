@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, layout, spacing } from '../../constants/theme';
+import { useScreenScroll } from '../../hooks/useHeaderOverlap';
 import { formatCount, formatFileSize } from '../../utils/format';
 import { formatPeopleCount } from '../../utils/peopleFormat';
 import { Banner } from '../Banner';
@@ -52,6 +53,7 @@ export function ImportPreview({
     onChooseFile,
     onChangeCreateDepartments,
 }) {
+    const { paddingTop, handleScroll } = useScreenScroll();
     const [selectedOutcome, setSelectedOutcome] = useState(null);
     const outcomes = selectedOutcome ? [selectedOutcome] : OUTCOME_ORDER;
     const rows = outcomes.flatMap((outcome) => plan.rows.filter((row) => row.outcome === outcome));
@@ -105,7 +107,8 @@ export function ImportPreview({
                 ListHeaderComponent={header}
                 ListEmptyComponent={<EmptyState compact title="No such rows" hint="Choose another number above." />}
                 maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={styles.content}
+                onScroll={handleScroll}
+                contentContainerStyle={[styles.content, { paddingTop }]}
             />
         </View>
     );
@@ -113,6 +116,6 @@ export function ImportPreview({
 
 const styles = StyleSheet.create({
     container: { flex: 1, width: '100%', maxWidth: layout.formWidth, alignSelf: 'center' },
-    content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
     header: { gap: spacing.md, paddingBottom: spacing.md },
 });

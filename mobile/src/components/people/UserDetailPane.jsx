@@ -48,7 +48,7 @@ export function UserDetailPane({ userId }) {
     const [isEditing, setIsEditing] = useState(false);
 
     const header = user ? (
-        <Header title={user.fullName} right={<UserStatusChip user={user} />} titleBelow overlap />
+        <Header title={user.fullName} right={<UserStatusChip user={user} />} titleBelow />
     ) : (
         <Header title="User" />
     );
@@ -62,7 +62,7 @@ export function UserDetailPane({ userId }) {
     );
 
     return (
-        <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
+        <ScrollScreen overlap={Boolean(user)} header={header} footer={footer} onRefresh={query.refetch}>
             <QueryState query={query} notFound={NOT_FOUND_STATE}>
                 {() => <UserSections user={user} />}
             </QueryState>

@@ -57,8 +57,6 @@ function TaskDetail({ taskId, onClose }) {
     const query = useTask(taskId);
     const { task, setStepDone } = useStepTicks(isAccessError(query.error) ? undefined : query.data);
     const hasCommentDraft = useHasCommentDraft(taskId);
-    // Once scrolled, the cards end at the header's lower edge instead of being cut off on top of it.
-    const [isScrolled, setIsScrolled] = useState(false);
     const [isExtensionDialogOpen, setIsExtensionDialogOpen] = useState(false);
     const openExtensionDialog = () => setIsExtensionDialogOpen(true);
 
@@ -68,11 +66,10 @@ function TaskDetail({ taskId, onClose }) {
     return (
         <ScrollScreen
             wide
-            header={<TaskHeader task={task} menu={menu} isTyping={hasCommentDraft} overlap={!isScrolled} />}
+            header={<TaskHeader task={task} menu={menu} isTyping={hasCommentDraft} />}
+            overlap={Boolean(task)}
             footer={footer}
             onRefresh={query.refetch}
-            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.md)}
-            scrollEventThrottle={16}
         >
             <QueryState query={query} notFound={{ ...NOT_FOUND_STATE, action: { label: 'Close', onPress: onClose } }}>
                 {() =>

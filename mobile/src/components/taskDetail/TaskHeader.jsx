@@ -15,7 +15,7 @@ const MIN_TOOLBAR_WIDTHS = { screen: 320, pane: 1100 };
 const COMPACT_TITLE_LENGTH = 24;
 
 /** `task` is undefined while loading or deleted. While `isTyping` on a phone, it leaves room for the keyboard. */
-export function TaskHeader({ task, menu, isTyping, overlap }) {
+export function TaskHeader({ task, menu, isTyping }) {
     const { isBesideList } = useDetailPane();
     const { width, height, fontScale } = useWindowDimensions();
     if (!task) {
@@ -41,7 +41,7 @@ export function TaskHeader({ task, menu, isTyping, overlap }) {
     );
 
     return (
-        <Header title={task.title} titleBelow overlap={overlap} right={toolbarItems}>
+        <Header title={task.title} titleBelow right={toolbarItems}>
             {!areChipsInToolbar && chips}
         </Header>
     );

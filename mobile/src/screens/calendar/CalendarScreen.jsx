@@ -45,7 +45,7 @@ export function CalendarScreen({ navigation }) {
     const zoneLabel = dateFormat.getZoneLabel(date);
 
     const header = (
-        <Header variant="tab" eyebrow="Deadlines and events" title="Calendar" overlap>
+        <Header variant="tab" eyebrow="Deadlines and events" title="Calendar">
             <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={selection.selectView} />
         </Header>
     );
@@ -57,7 +57,7 @@ export function CalendarScreen({ navigation }) {
 
     if (isWide) {
         const gridPane = (
-            <ScrollScreen header={header} fab={fab} onRefresh={query.refetch}>
+            <ScrollScreen overlap header={header} fab={fab} onRefresh={query.refetch}>
                 {grid}
                 <CalendarLegend />
             </ScrollScreen>
@@ -84,7 +84,7 @@ export function CalendarScreen({ navigation }) {
         </>
     );
     const singlePane = (
-        <Screen header={header}>
+        <Screen overlap header={header}>
             <AgendaList query={query} rows={rows} period={listedPeriod} header={listHeader} hasFab={canCreateEvents} />
             {fab}
         </Screen>

@@ -17,7 +17,8 @@ function EventDetail({ event, navigation }) {
 
     return (
         <ScrollScreen
-            header={<Header title={event.title} titleBelow overlap right={<Chip {...getEventChipProps(event)} />} />}
+            overlap
+            header={<Header title={event.title} titleBelow right={<Chip {...getEventChipProps(event)} />} />}
             footer={isAdmin(user) && <EventActions event={event} />}
         >
             <EventSummaryCard event={event} onShowInCalendar={showInCalendar} />

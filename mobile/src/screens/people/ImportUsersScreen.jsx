@@ -54,7 +54,7 @@ export function ImportUsersScreen({ navigation }) {
     );
 
     return (
-        <Screen header={<Header variant="close" title="Check the list" overlap />} footer={footer}>
+        <Screen overlap header={<Header variant="close" title="Check the list" />} footer={footer}>
             <ImportPreview
                 preview={preview}
                 disabled={isDisabled}

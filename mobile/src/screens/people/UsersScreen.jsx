@@ -50,7 +50,7 @@ export function UsersScreen({ navigation, route }) {
     );
 
     const list = (
-        <Screen header={<Header title="Users" right={importButton} overlap refreshable />}>
+        <Screen overlap header={<Header title="Users" right={importButton} refreshable />}>
             <PagedList
                 query={query}
                 header={

@@ -18,7 +18,7 @@ export function ProfileScreen({ navigation }) {
     const columnStyle = [styles.stack, isWide && styles.column];
 
     return (
-        <ScrollScreen wide header={<Header overlap variant="tab" eyebrow={user.organization.name} title="Profile" />}>
+        <ScrollScreen wide overlap header={<Header variant="tab" eyebrow={user.organization.name} title="Profile" />}>
             <View style={[styles.stack, isWide && styles.columns]}>
                 <View style={columnStyle}>
                     <IdentityCard user={user} />

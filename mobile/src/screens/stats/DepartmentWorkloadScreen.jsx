@@ -18,7 +18,8 @@ export function DepartmentWorkloadScreen({ route }) {
     return (
         <ScrollScreen
             wide
-            header={<Header overlap refreshable titleBelow title={name ?? 'Department'} />}
+            overlap={Boolean(name)}
+            header={<Header refreshable titleBelow title={name ?? 'Department'} />}
             onRefresh={refetchActiveStats}
         >
             {range && isAdmin(user) && <DepartmentResults departmentId={departmentId} range={range} />}

@@ -36,12 +36,7 @@ export function PersonStatsScreen({ route }) {
 
     const title = stats?.fullName ?? 'Performance';
     const header = (
-        <Header
-            overlap={view === 'figures'}
-            refreshable
-            title={title}
-            titleBelow={title.length > MAX_INLINE_TITLE_LENGTH}
-        >
+        <Header refreshable title={title} titleBelow={title.length > MAX_INLINE_TITLE_LENGTH}>
             <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         </Header>
     );
@@ -56,7 +51,7 @@ export function PersonStatsScreen({ route }) {
         );
     }
     return (
-        <ScrollScreen wide header={header} onRefresh={refetchActiveStats}>
+        <ScrollScreen wide overlap header={header} onRefresh={refetchActiveStats}>
             <PersonalStats hasPeriodTabs userId={userId} selection={selection} />
         </ScrollScreen>
     );

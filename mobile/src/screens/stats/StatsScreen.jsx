@@ -35,7 +35,7 @@ export function StatsScreen({ navigation, route }) {
     }
 
     const header = (
-        <Header variant="tab" overlap eyebrow={eyebrow} title="Stats">
+        <Header variant="tab" eyebrow={eyebrow} title="Stats">
             {hasViewTabs ? (
                 <SegmentedControl label="View" options={views} value={view} onChange={selectView} />
             ) : (
@@ -45,7 +45,7 @@ export function StatsScreen({ navigation, route }) {
     );
 
     return (
-        <ScrollScreen wide ref={scrollViewRef} header={header} onRefresh={refetchActiveStats}>
+        <ScrollScreen wide overlap ref={scrollViewRef} header={header} onRefresh={refetchActiveStats}>
             {view === 'personal' && (
                 <PersonalStats userId={user.id} selection={selection} hasPeriodTabs={hasViewTabs} />
             )}

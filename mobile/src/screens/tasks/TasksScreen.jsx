@@ -46,7 +46,7 @@ export function TasksScreen({ navigation, route }) {
     }
 
     const header = (
-        <Header variant="tab" eyebrow={formatGreeting(now.getHours(), user.fullName)} title="Tasks" overlap>
+        <Header variant="tab" eyebrow={formatGreeting(now.getHours(), user.fullName)} title="Tasks">
             {scopeOptions.length > 1 && (
                 <SegmentedControl label="Whose tasks" options={scopeOptions} value={scope} onChange={selectScope} />
             )}
@@ -68,7 +68,7 @@ export function TasksScreen({ navigation, route }) {
 
     return (
         <TaskSplitView placeholder={DETAIL_PLACEHOLDER}>
-            <Screen header={header}>
+            <Screen overlap header={header}>
                 <TaskList
                     key={scope}
                     scope={scope}
