@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii, spacing } from '../constants/theme';
 import { useDetailPane } from '../hooks/useDetailPane';
 import { useIsHeaderExtended } from '../hooks/useHeaderOverlap';
+import { useIsWide } from '../hooks/useIsWide';
 import { BackButton } from './header/BackButton';
 import { HeaderBackground } from './header/HeaderBackground';
 import { NotificationBell } from './header/NotificationBell';
@@ -51,9 +52,10 @@ export function Header({ variant = 'back', title, eyebrow, right, titleBelow, re
     const insets = useSafeAreaInsets();
     const { isBesideList } = useDetailPane();
     const isExtended = useIsHeaderExtended();
+    const isWide = useIsWide();
     const isTab = variant === 'tab';
     const hasGradient = !isBesideList;
-    const isTitleBelow = titleBelow && hasGradient;
+    const isTitleBelow = titleBelow && !isWide;
     const hasRefreshButton = Platform.OS === 'web' && hasGradient && (isTab || refreshable);
 
     const heading = (
