@@ -45,3 +45,15 @@ test('a screen whose code failed to download opens after Retry', async ({ organi
 
     await expect(page.getByRole('heading', { name: 'Calendar', exact: true })).toBeVisible();
 });
+
+test("the browser's Back button closes the dialog of the tab that it leaves", async ({ organization, openApp }) => {
+    const page = await openApp(organization.staff);
+    await page.getByRole('tab', { name: 'Profile' }).click();
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+
+    await page.goBack();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByRole('heading', { name: 'Tasks', exact: true })).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
+import { navigationRef } from '../navigation/navigationRef';
 import { useHardwareBack } from './useHardwareBack';
 
 /** The ids of the open dialogs and sheets, topmost last. */
@@ -24,6 +25,17 @@ function useEscapeKey(isEnabled, onEscape) {
     }, [isEnabled]);
 }
 
+/** A link, a push notification or the browser's history can change the route behind a modal. */
+function useRouteChange(onChange) {
+    const handleChange = useEffectEvent(onChange);
+
+    useEffect(() => {
+        const getRouteKey = () => navigationRef.current?.getCurrentRoute()?.key;
+        const initialRouteKey = getRouteKey();
+        return navigationRef.addListener('state', () => getRouteKey() !== initialRouteKey && handleChange());
+    }, []);
+}
+
 /** In a browser, returns the focus on unmount to the element that had it on mount. */
 function useFocusRestoration() {
     const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
@@ -38,8 +50,8 @@ function useFocusRestoration() {
 }
 
 /**
- * Registers a mounted dialog or sheet. While it is topmost, Android's back button and Escape call `onClose`.
- * `isCovered` is true while another one is open above it.
+ * Registers a mounted dialog or sheet. While it is topmost, Android's back button and Escape call `onClose`, and so
+ * does a route change. `isCovered` is true while another one is open above it.
  */
 export function useModalLayer(onClose) {
     const modalId = useId();
@@ -55,6 +67,7 @@ export function useModalLayer(onClose) {
 
     useHardwareBack(isTopmost, onClose);
     useEscapeKey(isTopmost, onClose);
+    useRouteChange(onClose);
     useFocusRestoration();
 
     return { isCovered };
