@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'rea
 import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 import { navigationRef } from '../navigation/navigationRef';
+import { hideToast } from '../utils/feedback';
 import { useHardwareBack } from './useHardwareBack';
 
 /** The ids of the open dialogs and sheets, topmost last. */
@@ -61,6 +62,7 @@ export function useModalLayer(onClose) {
     // A layout effect, so that the dismissal precedes the autoFocus of a field in the modal.
     useLayoutEffect(() => {
         Keyboard.dismiss();
+        hideToast();
         useModalStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
         return () => useModalStore.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));
     }, [modalId]);

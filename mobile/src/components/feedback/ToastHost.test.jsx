@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../test/renderScreen';
-import { showToast } from '../../utils/feedback';
+import { confirmAction, showToast } from '../../utils/feedback';
 
 jest.useFakeTimers();
 
@@ -26,4 +26,14 @@ test('pressing the action runs it and hides the toast', () => {
 
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('New task')).toBeNull();
+});
+
+test('opening a dialog hides the toast', async () => {
+    act(() => showToast('Steps are incomplete'));
+
+    await act(async () => {
+        confirmAction({ title: 'Remove this file?', confirmLabel: 'Remove' });
+    });
+
+    expect(screen.queryByText('Steps are incomplete')).toBeNull();
 });
