@@ -57,3 +57,11 @@ test("the browser's Back button closes the dialog of the tab that it leaves", as
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(page.getByRole('heading', { name: 'Tasks', exact: true })).toBeVisible();
 });
+
+test('the space key selects a segment', async ({ organization, openApp }) => {
+    const page = await openApp(organization.manager);
+
+    await page.getByRole('tab', { name: 'Team' }).press('Space');
+
+    await expect(page.getByRole('tab', { name: 'Team', selected: true })).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, layout, opacities, spacing } from '../constants/theme';
 import { triggerHaptic } from '../utils/haptics';
+import { createSpaceKeyHandler } from '../utils/spaceKey';
 import { Text } from './Text';
 
 /** A checkbox row. The whole row is the control, so the box inside is inert. */
@@ -9,14 +10,6 @@ export function Checkbox({ label, description, value, onChange, left, right, dis
     function toggleValue() {
         triggerHaptic('selection');
         onChange(!value);
-    }
-
-    // react-native-web handles the space key for the button role only.
-    function handleKeyDown(event) {
-        if (event.key === ' ' && !disabled) {
-            event.preventDefault();
-            toggleValue();
-        }
     }
 
     return (
@@ -27,7 +20,7 @@ export function Checkbox({ label, description, value, onChange, left, right, dis
             accessibilityHint={description}
             disabled={disabled}
             onPress={toggleValue}
-            onKeyDown={handleKeyDown}
+            onKeyDown={disabled ? undefined : createSpaceKeyHandler(toggleValue)}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
             <View
