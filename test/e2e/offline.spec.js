@@ -48,6 +48,19 @@ test('a cold start offline shows the opened task and the list', async ({ organiz
     await expect(getTaskCard(page, task.title)).toBeVisible();
 });
 
+test("an unsent tick counts in the task's list row", async ({ organization, openApp }) => {
+    const task = await createStartedTask(organization);
+    const page = await openApp(organization.staff);
+    await getTaskCard(page, task.title).click();
+    await expect(getStepCheckbox(page, task.steps[0])).toBeVisible();
+    await goOffline(page);
+
+    await getStepCheckbox(page, task.steps[0]).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(getTaskCard(page, task.title)).toContainText('1 of 2 steps');
+});
+
 test('an unsent tick survives a restart', async ({ organization, openApp }) => {
     const { task, page } = await openStartedTask({ organization, openApp });
     await goOffline(page);

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 
+import { queryClient } from '../api/queryClient';
+import { queryKeys } from '../api/queryKeys';
 import { enqueueTick, useTickStore } from '../api/tickQueue';
 
 function applyTick(step, tick) {
@@ -29,6 +31,13 @@ export function useStepTicks(serverTask) {
         task,
         setStepDone: (step, done) => enqueueTick({ taskId: task.id, step, done }),
     };
+}
+
+/** The `stepsDone` of a list row, with unsent ticks. Ticks are made on the task screen, so their task is cached. */
+export function useStepsDoneCount({ id, stepsDone }) {
+    const hasUnsentTicks = useTickStore((state) => state.ticks.some(({ taskId }) => taskId === id));
+    const { task } = useStepTicks(hasUnsentTicks ? queryClient.getQueryData(queryKeys.task(id)) : undefined);
+    return task ? task.steps.filter(({ done }) => done).length : stepsDone;
 }
 
 export function useUnsentTickCount() {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, tones } from '../../constants/theme';
+import { useStepsDoneCount } from '../../hooks/useStepTicks';
 import { getRowProgress } from '../../utils/taskFormat';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -12,7 +13,8 @@ import { TaskTitle } from './TaskTitle';
 
 /** A list row for `task`, an item of GET /tasks. It is one button, whose accessible name starts with the title. */
 export function TaskCard({ task, selected, onPress }) {
-    const progress = getRowProgress(task);
+    const stepsDone = useStepsDoneCount(task);
+    const progress = getRowProgress({ ...task, stepsDone });
     return (
         <Card gap="sm" selected={selected} onPress={onPress}>
             <TaskTitle task={task}>
