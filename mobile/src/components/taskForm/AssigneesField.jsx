@@ -7,6 +7,8 @@ import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 import { Row } from '../Row';
 import { LockNote } from './LockNote';
 
+const COLLAPSED_CHIP_COUNT = 8;
+
 function AssigneeChip({ person, isFixed, onRemove }) {
     if (isFixed) {
         return <Chip tone="muted" icon="lock" label={person.fullName} style={styles.fixedChip} />;
@@ -29,6 +31,12 @@ export function AssigneesField({ control, people, lock, onPickPeople }) {
     const { field, fieldState } = useController({ control, name: 'assigneeIds' });
     const approverIds = useWatch({ control, name: 'approverIds' });
     const [isPickerVisible, setIsPickerVisible] = useState(false);
+    const [isExpanded, setIsExpanded] = useState(false);
+    // A deactivated assignee needs replacing, so their chip is never collapsed.
+    const visibleIds = field.value.filter(
+        (id, index) => isExpanded || index < COLLAPSED_CHIP_COUNT || people[id].active === false,
+    );
+    const hiddenCount = field.value.length - visibleIds.length;
     const fixedIds = field.value.filter((id) => lock.fixedIds.includes(id));
     const removableIds = field.value.filter((id) => !lock.fixedIds.includes(id));
 
@@ -40,7 +48,7 @@ export function AssigneesField({ control, people, lock, onPickPeople }) {
     return (
         <Field label="Assignees" error={fieldState.error?.message}>
             <Row wrap style={styles.chips}>
-                {field.value.map((assigneeId) => (
+                {visibleIds.map((assigneeId) => (
                     <AssigneeChip
                         key={assigneeId}
                         person={people[assigneeId]}
@@ -48,6 +56,13 @@ export function AssigneesField({ control, people, lock, onPickPeople }) {
                         onRemove={() => field.onChange(field.value.filter((id) => id !== assigneeId))}
                     />
                 ))}
+                {hiddenCount > 0 && (
+                    <Chip
+                        label={`Show ${hiddenCount} more`}
+                        trailingIcon="chevron-down"
+                        onPress={() => setIsExpanded(true)}
+                    />
+                )}
                 {field.value.length < lock.maxCount && (
                     <Chip icon="plus" label="Add" aria-label="Add assignees" onPress={() => setIsPickerVisible(true)} />
                 )}
