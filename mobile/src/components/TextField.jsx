@@ -7,13 +7,14 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
 
-// On phones `rows` is a maximum, so only the browser gets it.
-const AUTO_GROW_PROPS = { multiline: true, ...Platform.select({ web: { rows: 1 } }) };
+// On phones `rows` is a maximum, so only the browser gets it. react-native-web ignores submitBehavior, and submits a
+// multiline input only with blurOnSubmit.
+const AUTO_GROW_PROPS = { multiline: true, ...Platform.select({ web: { rows: 1, blurOnSubmit: true } }) };
 
 /**
  * A labelled TextInput. `password` masks the text and adds a reveal button; otherwise `action`
  * (`{ icon, label, onPress }`) is an optional trailing button. `autoGrow` starts one line tall and grows as the text
- * wraps. Other props go to the TextInput.
+ * wraps, and turns pasted line breaks into spaces. Other props go to the TextInput.
  */
 export function TextField({
     label,
@@ -25,6 +26,7 @@ export function TextField({
     autoGrow,
     disabled,
     onBlur,
+    onChangeText,
     style,
     ...inputProps
 }) {
@@ -39,6 +41,10 @@ export function TextField({
         onPress: () => setIsRevealed(!isRevealed),
     };
     const trailingAction = password ? revealAction : action;
+
+    function handleChangeText(text) {
+        onChangeText(autoGrow ? text.replaceAll('\n', ' ') : text);
+    }
 
     function handleFocus(event) {
         setIsFocused(true);
@@ -63,6 +69,7 @@ export function TextField({
                     maxFontSizeMultiplier={2}
                     {...(password && passwordProps)}
                     {...inputProps}
+                    onChangeText={handleChangeText}
                     onFocus={handleFocus}
                     onBlur={handleBlur}
                     style={[

@@ -73,6 +73,7 @@ export function EventForm({ header, defaultValues, saveEvent, onSaved }) {
                     name="title"
                     label="Title"
                     placeholder="What is happening?"
+                    autoGrow
                     returnKeyType="next"
                     submitBehavior="submit"
                     onSubmitEditing={() => form.setFocus('location')}

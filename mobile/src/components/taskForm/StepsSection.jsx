@@ -63,8 +63,6 @@ export function StepsSection({ control, lock }) {
                     action={isLocked ? undefined : menuButton}
                     enterKeyHint={canAddStep ? 'next' : 'done'}
                     submitBehavior={canAddStep ? 'submit' : 'blurAndSubmit'}
-                    // react-native-web ignores submitBehavior, and submits a multiline input only with blurOnSubmit.
-                    blurOnSubmit
                     onSubmitEditing={() => canAddStep && insertStep(index + 1)}
                     style={styles.input}
                 />

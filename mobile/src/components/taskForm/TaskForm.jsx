@@ -88,7 +88,16 @@ export function TaskForm({ title, taskForm, isNew = false, refusal, notice }) {
     return (
         <ScrollScreen ref={scrollViewRef} header={<Header variant="close" title={title} />} footer={footer}>
             <SectionCard icon="edit-3" title="What and when">
-                <FormTextField control={control} name="title" label="Title" placeholder="What is the task?" />
+                <FormTextField
+                    control={control}
+                    name="title"
+                    label="Title"
+                    placeholder="What is the task?"
+                    autoGrow
+                    enterKeyHint="next"
+                    submitBehavior="submit"
+                    onSubmitEditing={() => form.setFocus('description')}
+                />
                 <FormTextField
                     control={control}
                     name="description"

@@ -57,6 +57,15 @@ test('an edit sends only the changed fields and the version', async () => {
     expect(acceptedEdits).toEqual([{ title: NEW_TITLE, version: 1 }]);
 });
 
+test('a line break pasted into the title becomes a space', async () => {
+    const { acceptedEdits } = await renderEditForm();
+
+    await fillField('Title', 'Summer exam\ntimetable');
+    await saveForm();
+
+    expect(acceptedEdits[0].title).toBe('Summer exam timetable');
+});
+
 test('an untouched form follows live updates', async () => {
     const { changeRemotely } = await renderEditForm();
 
