@@ -53,6 +53,9 @@ export function QueryState({ query, skeleton = <SkeletonCards />, notFound, comp
             />
         );
     }
+    if (query.error?.status === 403) {
+        return <EmptyState icon="lock" title="Not available to you" hint={query.error.message} compact={compact} />;
+    }
     if (query.isError) {
         return <ErrorState message={query.error.message} onRetry={() => query.refetch()} compact={compact} />;
     }

@@ -44,6 +44,13 @@ test('Retry loads the data after an error', async () => {
     expect(await screen.findByText('Annual report')).toBeOnTheScreen();
 });
 
+test('offers no Retry after a 403', async () => {
+    await renderWithResponses(createErrorResponse(403, 'Only managers can do this.'));
+
+    expect(await screen.findByText('Only managers can do this.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 test('shows the offline state until the connection returns', async () => {
     await renderWithResponses(REPORT, REPORT, { isOnline: false });
     expect(screen.getByText('No connection')).toBeOnTheScreen();
