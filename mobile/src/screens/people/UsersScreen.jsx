@@ -10,6 +10,7 @@ import { DEFAULT_USER_FILTERS, UserFilters } from '../../components/people/UserF
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useUserList } from '../../hooks/useUsers';
 
@@ -21,6 +22,7 @@ const DETAIL_PLACEHOLDER = {
 
 export function UsersScreen({ navigation, route }) {
     const { userId: selectedUserId, departmentId = null } = route.params ?? {};
+    const isOnline = useIsOnline();
     const isWide = useIsWide();
     const [filters, setFilters] = useState({ ...DEFAULT_USER_FILTERS, departmentId });
     const [searchText, setSearchText] = useState('');
@@ -75,6 +77,7 @@ export function UsersScreen({ navigation, route }) {
             <Fab
                 icon="user-plus"
                 label="Invite someone"
+                disabled={!isOnline}
                 onPress={() => navigation.navigate('InviteUser', { departmentId: filters.departmentId ?? undefined })}
             />
         </Screen>
