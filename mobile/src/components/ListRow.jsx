@@ -33,5 +33,5 @@ export function ListRow({ title, description, icon, left, right, onPress, destru
 
 const styles = StyleSheet.create({
     row: { minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    labels: { flex: 1 },
+    labels: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { colors, radii, spacing, tones } from '../../constants/theme';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
+import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -31,13 +32,12 @@ export function NotificationCard({ notification, timeLabel, onOpen, onMarkRead, 
                     {!read && <View style={styles.unreadDot} />}
                 </View>
                 <View style={styles.labels}>
-                    <Text variant="caption">
+                    <Row wrap style={styles.heading}>
                         <Text variant="captionStrong" color={read ? colors.textSecondary : colors.brand}>
                             {title}
                         </Text>
-                        {SEPARATOR}
-                        {timeLabel}
-                    </Text>
+                        <Text variant="caption">{timeLabel}</Text>
+                    </Row>
                     <Text weight={read ? 'medium' : 'bold'} numberOfLines={2}>
                         {subject}
                     </Text>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     content: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: 14 },
     unreadContent: { paddingRight: 48 },
     labels: { flex: 1 },
+    heading: { rowGap: 0 },
     markReadButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
     unreadDot: {
         position: 'absolute',
