@@ -17,12 +17,14 @@ export function AdminTeamStats() {
         const department = departments.find(({ id }) => id === chosenId) ?? departments[0];
         if (!department) {
             return (
-                <EmptyState
-                    icon="users"
-                    title="No departments yet"
-                    hint="Each department's workload will appear here."
-                    action={{ label: 'Add a department', onPress: () => navigation.navigate('Departments') }}
-                />
+                <Card>
+                    <EmptyState
+                        icon="users"
+                        title="No departments yet"
+                        hint="Each department's workload will appear here."
+                        action={{ label: 'Add a department', onPress: () => navigation.navigate('Departments') }}
+                    />
+                </Card>
             );
         }
         const options = departments.map(({ id, name }) => ({ value: id, label: name }));
