@@ -48,7 +48,7 @@ function RemoveButton({ attachment }) {
     );
 }
 
-function OpenButton({ attachment, isNew, hasTrailingIcon }) {
+function OpenButton({ attachment, isNew }) {
     const { openFile, isOpening } = useOpenAttachment(attachment);
     const [isViewerOpen, setIsViewerOpen] = useState(false);
     const thumbnailUrl = getThumbnailUrl(attachment, 'small');
@@ -73,7 +73,7 @@ function OpenButton({ attachment, isNew, hasTrailingIcon }) {
                     </Row>
                 </View>
                 {isOpening && <ActivityIndicator aria-hidden color={colors.brand} />}
-                {!isOpening && hasTrailingIcon && <Icon name={thumbnailUrl ? 'maximize-2' : 'download'} size={18} />}
+                {!isOpening && <Icon name={thumbnailUrl ? 'maximize-2' : 'download'} size={18} />}
             </Touchable>
             {isViewerOpen && <ImageViewer attachment={attachment} onClose={() => setIsViewerOpen(false)} />}
         </>
@@ -85,7 +85,7 @@ export function AttachmentRow({ attachment, isNew = false, isRemovable = false }
     return (
         // The key resets the buttons when a list recycles the row for another file.
         <Row key={attachment.id} gap="xs">
-            <OpenButton attachment={attachment} isNew={isNew} hasTrailingIcon={!isRemovable} />
+            <OpenButton attachment={attachment} isNew={isNew} />
             {isRemovable && <RemoveButton attachment={attachment} />}
         </Row>
     );
