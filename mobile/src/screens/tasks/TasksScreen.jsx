@@ -45,8 +45,10 @@ export function TasksScreen({ navigation, route }) {
         setIsAttentionActive(!isAttentionActive);
     }
 
+    // No segment is selected for the attention scope, so the eyebrow says what the counts cover.
+    const eyebrow = isAttentionActive ? 'Needing attention' : formatGreeting(now.getHours(), user.fullName);
     const header = (
-        <Header variant="tab" eyebrow={formatGreeting(now.getHours(), user.fullName)} title="Tasks">
+        <Header variant="tab" eyebrow={eyebrow} title="Tasks">
             {scopeOptions.length > 1 && (
                 <SegmentedControl label="Whose tasks" options={scopeOptions} value={scope} onChange={selectScope} />
             )}

@@ -77,6 +77,14 @@ test.each([
     expect(await screen.findByText(matchingTask.title)).toBeOnTheScreen();
 });
 
+test('the header names the attention scope instead of greeting', async () => {
+    await renderTasks({ user: managerUser, attentionCount: 2 });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Needs attention: 2 tasks' }));
+
+    expect(await screen.findByText('Needing attention')).toBeOnTheScreen();
+});
+
 test("a filter's chip removes the filter", async () => {
     await renderTasks({ matchingParams: { overdue: true } });
     fireEvent.press(await screen.findByRole('button', { name: 'Overdue: 1' }));
