@@ -77,7 +77,7 @@ test('a deactivation announces the flagged tasks and blocks the open app', async
     const page = await openApp(organization.admin, { path: `/users/${organization.staff.id}` });
 
     await getButton(page, 'Deactivate').click();
-    await expect(page.getByRole('dialog')).toContainText('1 open task will be flagged');
+    await expect(page.getByRole('dialog')).toContainText('1 unfinished task will be flagged');
     await getButton(page.getByRole('dialog'), 'Deactivate').click();
 
     await expect(getButton(page, 'Reactivate')).toBeVisible();

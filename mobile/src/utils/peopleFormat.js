@@ -24,7 +24,7 @@ export function describeDeactivation(counts, { isOwnAccount }) {
         ? 'You lose access at once. Only another administrator can undo this.'
         : 'They lose access at once. Their history stays, and you can reactivate them later.';
     if (counts.total === 0) {
-        return `${accessText}\n\nNo open task is affected.`;
+        return `${accessText}\n\nNo unfinished task is affected.`;
     }
     const relations = [
         ['assignee', counts.assigned],
@@ -32,7 +32,7 @@ export function describeDeactivation(counts, { isOwnAccount }) {
         ['approver', counts.approving],
     ]
         .filter(([, count]) => count > 0)
-        .map(([relation, count]) => `${relation} of ${count}`);
-    const flagText = `${formatCount(counts.total, 'open task')} will be flagged under "Needs attention"`;
+        .map(([relation, count]) => `${count} as ${relation}`);
+    const flagText = `${formatCount(counts.total, 'unfinished task')} will be flagged under “Needs attention”`;
     return `${accessText}\n\n${flagText} (${relations.join(', ')}).`;
 }

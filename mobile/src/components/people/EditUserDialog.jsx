@@ -16,7 +16,7 @@ function getRoleWarning({ user, role, isOwnAccount }) {
         return 'You will no longer be able to manage people. Only another administrator can undo this.';
     }
     if (canManage(user) && !canManage({ role })) {
-        return 'Open tasks that they created or have to approve will be flagged under "Needs attention".';
+        return 'Unfinished tasks that they created or have to approve will be flagged under “Needs attention”.';
     }
     return null;
 }

@@ -34,7 +34,7 @@ export function OpenTasksCard({ userId, style }) {
     const navigation = useNavigation();
     const query = useOpenTaskCounts(userId);
     return (
-        <SectionCard icon="clipboard" title="Open tasks" style={style}>
+        <SectionCard icon="clipboard" title="Unfinished tasks" style={style}>
             <QueryState compact query={query} skeleton={<Skeleton height={62} radius={radii.input} />}>
                 {(counts) => <CountTiles counts={counts} />}
             </QueryState>

@@ -49,7 +49,7 @@ test('says what a deactivation flags before sending it', async () => {
 
     const dialog = await openDeactivationDialog();
 
-    expect(dialog).toHaveTextContent(/2 open tasks will be flagged/);
+    expect(dialog).toHaveTextContent(/2 unfinished tasks will be flagged/);
     expect(handleUpdate).not.toHaveBeenCalled();
 });
 
