@@ -2,6 +2,7 @@ import { G } from 'react-native-svg';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
 import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 import { colors } from '../../constants/theme';
+import { getLabelOffset } from '../../utils/chartLabels';
 import { ChartCurve, ChartLabel, ChartPoint } from './chartPrimitives';
 import { StatsCard } from './StatsCard';
 import { CHART_LABEL_STYLE, TrendChart } from './TrendChart';
@@ -11,18 +12,9 @@ const POINT_STYLE = {
     data: { fill: colors.surface, stroke: colors.successLight, strokeWidth: 2.5 },
     labels: CHART_LABEL_STYLE,
 };
-const LABEL_DISTANCE = 14;
-// Below this percentage a label under its point would cover the period's name.
-const MIN_PERCENT_FOR_LABEL_BELOW = 15;
 
 function describePeriod({ approved, onTime, onTimePct }) {
     return onTimePct === null ? 'none approved' : `${onTimePct}% on time, ${onTime} of ${approved}`;
-}
-
-/** A label is above its point, except at a local minimum, where the line would cross it. */
-function getLabelOffset(points, { x, y }) {
-    const isLocalMinimum = points[x - 1]?.y > y && points[x + 1]?.y > y;
-    return isLocalMinimum && y >= MIN_PERCENT_FOR_LABEL_BELOW ? LABEL_DISTANCE : -LABEL_DISTANCE;
 }
 
 export function OnTimeTrendCard({ trend, selection }) {
@@ -50,7 +42,11 @@ export function OnTimeTrendCard({ trend, selection }) {
                     dataComponent={<ChartPoint />}
                     labels={({ datum }) => String(datum.y)}
                     labelComponent={
-                        <ChartLabel verticalAnchor="middle" dy={({ datum }) => getLabelOffset(points, datum)} />
+                        <ChartLabel
+                            verticalAnchor="middle"
+                            dx={({ datum }) => getLabelOffset(points, datum).dx}
+                            dy={({ datum }) => getLabelOffset(points, datum).dy}
+                        />
                     }
                     size={4}
                     style={POINT_STYLE}
