@@ -88,8 +88,8 @@ export function TextField({
 const styles = StyleSheet.create({
     input: {
         ...fonts.regular,
-        // InputFrame draws the focus indicator.
-        ...Platform.select({ web: { outlineStyle: 'none' } }),
+        // InputFrame draws the focus indicator. Multiline inputs grow by default on phones.
+        ...Platform.select({ web: { outlineStyle: 'none', fieldSizing: 'content' } }),
         flex: 1,
         minWidth: 0,
         minHeight: layout.touchTarget,
@@ -99,8 +99,7 @@ const styles = StyleSheet.create({
         color: colors.text,
     },
     multiline: { minHeight: 96, maxHeight: 200, paddingVertical: spacing.md, textAlignVertical: 'top' },
-    // Multiline inputs grow by default on phones.
-    autoGrow: { paddingVertical: spacing.md, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+    autoGrow: { paddingVertical: spacing.md },
     disabled: { color: colors.textMuted },
     action: { marginRight: -10 },
 });
