@@ -8,7 +8,9 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style
         flexWrap: wrap ? 'wrap' : 'nowrap',
         alignItems: align,
         justifyContent: justify,
-        gap: spacing[gap],
+        // react-native-web would let the `gap` shorthand win over a rowGap or columnGap in `style`.
+        rowGap: spacing[gap],
+        columnGap: spacing[gap],
     };
     return <View style={[rowStyle, style]} {...viewProps} />;
 }
