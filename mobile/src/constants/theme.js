@@ -22,6 +22,7 @@ export const colors = {
     danger: '#DC2626',
     dangerLine: '#FCA5A5',
     illustration: '#D6E4F4',
+    backdropLight: 'rgba(15, 23, 42, 0.2)',
     backdrop: 'rgba(15, 23, 42, 0.5)',
     viewer: '#0F172A',
     headerCircle: 'rgba(255, 255, 255, 0.08)',

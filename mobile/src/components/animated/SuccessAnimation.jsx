@@ -19,7 +19,7 @@ const SPRING_CONFIG = { mass: 1, damping: 11, stiffness: 180 };
 export function SuccessAnimation({ title, message, durationMs }) {
     const opacity = useSharedValue(0);
     const scale = useSharedValue(0.3);
-    const cardStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+    const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
     const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
     useEffect(() => {
@@ -32,7 +32,8 @@ export function SuccessAnimation({ title, message, durationMs }) {
 
     return (
         <View role="status" aria-live="polite" style={styles.layer}>
-            <Animated.View style={[styles.card, cardStyle]}>
+            <Animated.View style={[styles.backdrop, fadeStyle]} />
+            <Animated.View style={[styles.card, fadeStyle]}>
                 <Animated.View style={[styles.mark, markStyle]}>
                     <Icon name="check" size={36} color={colors.textInverse} />
                 </Animated.View>
@@ -51,6 +52,7 @@ export function SuccessAnimation({ title, message, durationMs }) {
 
 const styles = StyleSheet.create({
     layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdropLight },
     card: {
         ...shadows.floating,
         width: 260,
