@@ -30,7 +30,7 @@ export const SCREEN_CASES = [
     { route: 'TaskForm', viewers: MANAGERS, path: '/task-form?duplicateOf=:longTaskId', text: LONG_NAME },
     { route: 'Approvals', viewers: MANAGERS, path: '/approvals', text: 'result.pdf' },
     { route: 'Notifications', viewers: ROLES, path: '/notifications', text: 'Mark all as read' },
-    { route: 'Calendar', viewers: ROLES, path: '/calendar?date=:eventDate', text: EVENT_TITLE },
+    { route: 'Calendar', viewers: ROLES, path: '/calendar?date=:deadlineDate', text: LONG_TITLE },
     { route: 'EventDetail', viewers: ROLES, path: '/events/:eventId', text: EVENT_TITLE },
     { route: 'EventForm', viewers: ADMINS, path: '/event-form?eventId=:eventId', text: 'Save event' },
     { route: 'CalendarLink', viewers: ROLES, path: '/calendar-link', text: 'Create link' },
@@ -69,6 +69,7 @@ export async function createScreenRecords(server, organization) {
         title: LONG_TITLE,
         description: LONG_WORD.repeat(3),
         priority: 'high',
+        approverIds: [manager.id, admin.id],
         assigneeIds: [staff, ...colleagues].map(({ id }) => id),
         steps: [{ text: LONG_WORD }, { text: LONG_TITLE }],
     });
@@ -84,6 +85,6 @@ export async function createScreenRecords(server, organization) {
         longTaskId: longTask.id,
         submittedTaskId: submittedTask.id,
         eventId: event.id,
-        eventDate: getZonedDate(event.startsAt, server.context.config.timeZone),
+        deadlineDate: getZonedDate(longTask.deadline, server.context.config.timeZone),
     };
 }
