@@ -10,7 +10,10 @@ const DAY_PATH = '/calendar?date=2140-02-05';
 const DEADLINE = '2140-02-05T16:00:00.000Z';
 const EVENT_TIMES = { startsAt: '2140-02-05T09:00:00.000Z', endsAt: '2140-02-05T11:00:00.000Z' };
 
-test('the day view of the 5th lists its deadline and its event', async ({ organization, openApp }) => {
+test('acceptance check 12: the day view of the 5th lists its deadline and its event', async ({
+    organization,
+    openApp,
+}) => {
     await createTask(organization, { deadline: DEADLINE });
     await createEvent(organization, EVENT_TIMES);
     const page = await openApp(organization.staff, { path: '/calendar?date=2140-02-20' });

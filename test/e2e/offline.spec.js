@@ -17,7 +17,10 @@ async function getSavedTicks({ staff }, task) {
     return steps.map((step) => step.done);
 }
 
-test('acceptance 11: a step ticked in airplane mode syncs after reconnecting', async ({ organization, openApp }) => {
+test('acceptance check 11: a step ticked in airplane mode syncs after reconnecting', async ({
+    organization,
+    openApp,
+}) => {
     const { task, page } = await openStartedTask({ organization, openApp });
     await page.context().setOffline(true);
 

@@ -7,7 +7,7 @@ import { submitSignInForm } from './support/pages.js';
 
 test.use({ serverOptions: { sweepIntervalMs: 250 } });
 
-test('a task due in 3 hours gets exactly one reminder at a 3-hour lead time', async ({
+test('acceptance check 9: a task due in 3 hours gets exactly one reminder at a 3-hour lead time', async ({
     server,
     organization,
     openApp,

@@ -27,7 +27,7 @@ function getRing(page, label) {
 
 test.beforeEach(({ server }) => server.clock.setTime(NOW));
 
-test('a week with two on-time tasks, a late one and a cancelled one shows 100% and 67%', async ({
+test('acceptance check 10: two on-time tasks, a late one and a cancelled one give 100% and 67%', async ({
     organization,
     openApp,
 }) => {
