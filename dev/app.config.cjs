@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-const mobileConfig = require('@countersign/mobile/app.config.js');
+const createAppConfig = require('@countersign/mobile/app.config.js');
 
 // Expo resolves asset paths against this directory.
 function resolveMobileAsset(assetPath) {
@@ -12,6 +12,7 @@ function resolvePluginAssets(plugin) {
     return options?.image ? [name, { ...options, image: resolveMobileAsset(options.image) }] : plugin;
 }
 
+const mobileConfig = createAppConfig();
 const { android, ios, web } = mobileConfig;
 
 module.exports = {

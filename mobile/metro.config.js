@@ -1,4 +1,4 @@
-const appConfig = require('./app.config');
+const createAppConfig = require('./app.config');
 const { createMetroConfig } = require('./createMetroConfig');
 
-module.exports = createMetroConfig(__dirname, appConfig);
+module.exports = createMetroConfig(__dirname, createAppConfig());
