@@ -37,6 +37,11 @@ export function createTask({ id, people }, command) {
     assertAllowed(checkAccessLevel(actor, 'manager'));
     const emptyTask = {
         id,
+        title: null,
+        description: null,
+        priority: null,
+        deadline: null,
+        departmentId: null,
         createdBy: actor.id,
         assigneeIds: [],
         formerAssigneeIds: [],

@@ -34,7 +34,7 @@ export async function saveChanges({ database }, changes) {
     const upserts = changes.upserts.filter(({ records }) => records.length > 0);
     const deletions = changes.deletions?.filter(({ ids }) => ids.length > 0) ?? [];
 
-    const bind = { ...precondition.bind, jobs: JSON.stringify(jobs), payloads: encodeMessages(messages) };
+    const bind = { jobs: JSON.stringify(jobs), payloads: encodeMessages(messages), ...precondition.bind };
     for (const { model, records } of upserts) {
         bind[`upsert${model.name}`] = JSON.stringify(records);
     }

@@ -3,7 +3,7 @@ import { getUserTopic } from '../live/messages.js';
 
 /** `notice` is `{ userId, type, targetId, title, body }`. */
 export function buildNotification(notice, now) {
-    return { ...notice, id: createId(), read: false, createdAt: now };
+    return { id: createId(), read: false, createdAt: now, ...notice };
 }
 
 export function buildNotificationMessage({ id, userId }) {

@@ -11,11 +11,11 @@ import { TASK_COLLECTIONS } from './models.js';
 function buildTaskRecord(task) {
     const { steps, stages, decisions, attachments, activity, people, ...columns } = task;
     return {
-        ...columns,
         searchTitle: foldCase(task.title),
         stepsDone: steps.length - countRemainingSteps(task),
         stepsTotal: steps.length,
         stagesTotal: stages.length,
+        ...columns,
     };
 }
 
