@@ -30,12 +30,13 @@ export function createApp(context, routes) {
     // API responses are never cached, so hashing them is wasted work.
     app.disable('etag');
 
-    app.use(createRequestLogger(logger), createSecurityHeaders(config), compression());
+    app.use(createRequestLogger(logger), createSecurityHeaders(config));
     if (config.corsOrigins.length > 0) {
         app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Content-Disposition', 'Retry-After'] }));
     }
     app.use('/api', createRouter(context, routes), refuseUnknownRoute);
-    app.use(createWebRouter(config.webDirectory), refuseUnknownRoute);
+    // The TLS proxy compresses API responses. Doing it here adds about 50 MiB under load.
+    app.use(compression(), createWebRouter(config.webDirectory), refuseUnknownRoute);
     app.use(createErrorHandler(logger));
     return app;
 }

@@ -66,4 +66,12 @@ describe.runIf(HAS_NGINX)('behind nginx', () => {
 
         expect(response).toMatchObject({ status: 201, body: { sizeBytes: LARGEST_PDF.length } });
     });
+
+    test('JSON is compressed with the documented settings', async ({ server, organization }) => {
+        const staff = await connectThroughNginx(server, organization.staff, await readDocumentedLocation());
+
+        const { headers } = await staff.api.get('/me');
+
+        expect(headers.get('content-encoding')).toBe('gzip');
+    });
 });

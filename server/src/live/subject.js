@@ -2,7 +2,7 @@ import { listSubscribedTopics } from './messages.js';
 
 const STREAM_HEADERS = {
     'Content-Type': 'text/event-stream',
-    // Keeps compression and proxies from buffering the events.
+    // Keeps proxies from compressing or buffering the events.
     'Cache-Control': 'no-store, no-transform',
     'X-Accel-Buffering': 'no',
 };
