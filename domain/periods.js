@@ -1,8 +1,9 @@
 // A date is a 'yyyy-MM-dd' string in the organization's zone. A timestamp is an ISO string in UTC.
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
@@ -21,7 +22,7 @@ const PERIOD_FUNCTIONS = {
     month: { add: addMonths, getStart: startOfMonth, getEnd: endOfMonth },
 };
 
-/** The first instant of `date` in `timeZone`. */
+/** Midnight on `date` in `timeZone`. Where midnight occurs twice, the host's own zone decides which. */
 export function parseDate(date, timeZone) {
     const [year, month, day] = date.split('-').map(Number);
     return new TZDate(year, month - 1, day, timeZone);
@@ -56,8 +57,14 @@ export function getPeriodRange(period, date) {
     return { from: format(getStart(day), DATE_FORMAT), to: format(getEnd(day), DATE_FORMAT) };
 }
 
+/** The first instant of `date` in `timeZone`, also where a clock change skips or repeats midnight. */
 export function getDayStart(date, timeZone) {
-    return new Date(parseDate(date, timeZone)).toISOString();
+    const getOffsetMs = (epochMs) => tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute;
+    const utcMidnightMs = Date.parse(date);
+    const candidatesMs = [utcMidnightMs - millisecondsInDay, utcMidnightMs + millisecondsInDay]
+        .map((nearbyMs) => utcMidnightMs - getOffsetMs(nearbyMs))
+        .filter((candidateMs) => candidateMs + getOffsetMs(candidateMs) >= utcMidnightMs);
+    return new Date(Math.min(...candidatesMs)).toISOString();
 }
 
 /** Converts inclusive dates to the half-open interval of timestamps [startsAt, endsAt). */

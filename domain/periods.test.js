@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createDateRangeSchema, getPeriodRange, getRangeBounds, getZonedDate, shiftDate } from './periods.js';
 
 describe('periods', () => {
@@ -26,6 +26,18 @@ describe('periods', () => {
 
         expect(startsAt).toBe('2024-09-08T04:00:00.000Z');
     });
+
+    test.for(['UTC', 'America/Los_Angeles'])(
+        'a day with two midnights begins at the first, on a host in %s',
+        (hostZone) => {
+            vi.stubEnv('TZ', hostZone);
+            onTestFinished(() => vi.unstubAllEnvs());
+
+            const { startsAt } = getRangeBounds({ from: '2026-11-01', to: '2026-11-01' }, 'America/Havana');
+
+            expect(startsAt).toBe('2026-11-01T04:00:00.000Z');
+        },
+    );
 
     test("a timestamp's date depends on the zone", () => {
         expect(getZonedDate('2026-12-31T19:30:00.000Z', 'Asia/Tashkent')).toBe('2027-01-01');
