@@ -1,10 +1,9 @@
+import { ENQUEUE_SQL } from '../jobs/queue.js';
 import { encodeMessages, PUBLISH_SQL } from '../live/messages.js';
 import { buildUpsertSql } from './modelSql.js';
 import { markPrepared } from './preparedStatements.js';
 
 const IS_MET_SQL = '(SELECT is_met FROM precondition)';
-const ENQUEUE_SQL = `
-    SELECT count(graphile_worker.add_job(name, payload)) FROM json_to_recordset($jobs) AS job(name text, payload json)`;
 
 const statementsByKey = new Map();
 
